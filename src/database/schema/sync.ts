@@ -1,0 +1,46 @@
+import { index, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import type {
+  ConflictCopy,
+  EditTimes,
+  RecordData,
+  RecordType,
+  SyncState,
+} from "../../domain/records";
+import { createUnsyncedIndex, recordColumns } from "./recordColumns";
+
+/** A deleted record moves here, so that no query on a record table has to filter it out. */
+export const tombstones = sqliteTable(
+  "tombstones",
+  {
+    type: text("type").$type<RecordType>().notNull(),
+    id: text("id").notNull(),
+    updatedAt: text("updated_at").notNull(),
+    editTimes: text("edit_times", { mode: "json" })
+      .$type<EditTimes>()
+      .notNull(),
+    syncState: text("sync_state").$type<SyncState>().notNull(),
+    /** Kept until the server confirms the delete. */
+    deletedData: text("deleted_data", { mode: "json" }).$type<
+      RecordData<RecordType>
+    >(),
+  },
+  table => [
+    primaryKey({ columns: [table.type, table.id] }),
+    createUnsyncedIndex("tombstones", table),
+  ],
+);
+
+export const conflictCopies = sqliteTable(
+  "conflict_copies",
+  {
+    ...recordColumns,
+    recordId: text("record_id").notNull(),
+    losingRecord: text("losing_record", { mode: "json" })
+      .$type<ConflictCopy["losingRecord"]>()
+      .notNull(),
+  },
+  table => [
+    createUnsyncedIndex("conflict_copies", table),
+    index("conflict_copies_by_record").on(table.recordId),
+  ],
+);
