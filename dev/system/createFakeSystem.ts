@@ -1,0 +1,5 @@
+import type { SystemIntegration } from "../../src/platform/system";
+
+export function createFakeSystem(): SystemIntegration {
+  return { openAppSettings: async () => undefined };
+}
