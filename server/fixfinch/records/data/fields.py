@@ -1,22 +1,45 @@
 """Field types and the base model that every record's `data` shares."""
 
+from datetime import datetime
 from typing import Annotated
 
-from pydantic import BaseModel, ConfigDict, Field
-from pydantic.alias_generators import to_camel
+from pydantic import AfterValidator, Field
+
+from fixfinch.api.schemas import ApiModel
 
 MAX_ASSET_BYTES = 25 * 1024 * 1024
+DATE_PATTERN = r"[0-9]{4}-[0-9]{2}-[0-9]{2}"
+
+
+def check_calendar_value(value: str) -> str:
+    """Rejects what matches the pattern but does not exist, such as February 30."""
+    datetime.fromisoformat(value)
+    return value
+
 
 Uuid = Annotated[str, Field(pattern=r"^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$")]
-Timestamp = Annotated[str, Field(pattern=r"^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}\.\d{3}Z$")]
-CalendarDate = Annotated[str, Field(pattern=r"^\d{4}-\d{2}-\d{2}$")]
-Title = Annotated[str, Field(min_length=1, max_length=500)]
-ShortText = Annotated[str, Field(max_length=500)]
-LongText = Annotated[str, Field(max_length=100_000)]
+# The fixed width makes string order chronological.
+Timestamp = Annotated[
+    str,
+    Field(pattern=rf"^{DATE_PATTERN}T[0-9]{{2}}:[0-9]{{2}}:[0-9]{{2}}\.[0-9]{{3}}Z$"),
+    AfterValidator(check_calendar_value),
+]
+CalendarDate = Annotated[
+    str, Field(pattern=rf"^{DATE_PATTERN}$"), AfterValidator(check_calendar_value)
+]
+EditTimes = Annotated[dict[Uuid, Timestamp], Field(max_length=1000)]
+
+# PostgreSQL cannot store U+0000. The JSON parser has already rejected lone surrogates.
+StorableText = Annotated[str, Field(pattern=r"^[^\x00]*$")]
+Title = Annotated[StorableText, Field(min_length=1, max_length=500)]
+ShortText = Annotated[StorableText, Field(max_length=500)]
+LongText = Annotated[StorableText, Field(max_length=100_000)]
+# At four bytes a character, this fits in a B-tree index entry (2,704 bytes).
+NaturalKey = Annotated[StorableText, Field(min_length=1, max_length=640)]
 
 
-class RecordData(BaseModel):
-    model_config = ConfigDict(alias_generator=to_camel, extra="forbid")
+class RecordData(ApiModel):
+    pass
 
 
 class AssetFile(RecordData):

@@ -76,7 +76,9 @@ class BetaFeedbackData(RecordData):
     screenshots: list[AssetFile]
     crash_log: AssetFile | None
     crash_signature: ShortText | None
-    crash_location: Annotated[ShortText | None, Field(description="The top frame of the app's code")]
+    crash_location: Annotated[
+        ShortText | None, Field(description="The top frame of the app's code")
+    ]
     exception_type: ShortText | None
 
 

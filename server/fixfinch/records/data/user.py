@@ -1,6 +1,6 @@
 """The `data` of the records that the user writes."""
 
-from typing import Annotated, Literal
+from typing import Annotated, Literal, get_args
 
 from pydantic import Field
 
@@ -10,13 +10,15 @@ from fixfinch.records.data.fields import (
     LongText,
     RecordData,
     ShortText,
+    StorableText,
     Timestamp,
     Title,
     Uuid,
 )
 
 Platform = Literal["iphone", "ipad", "mac", "watch", "tv", "vision"]
-Tag = Annotated[str, Field(min_length=1, max_length=50)]
+Platforms = Annotated[list[Platform], Field(max_length=len(get_args(Platform)))]
+Tag = Annotated[StorableText, Field(min_length=1, max_length=50)]
 
 
 class ProjectData(RecordData):
@@ -26,7 +28,7 @@ class ProjectData(RecordData):
     sku: ShortText | None
     icon_asset_id: Uuid | None
     wash_color: Annotated[str, Field(pattern=r"^#[0-9a-fA-F]{6}$")] | None
-    platforms: list[Platform]
+    platforms: Platforms
     created_at: Timestamp
 
 
@@ -39,7 +41,7 @@ class ItemData(RecordData):
     severity: Literal["critical", "major", "minor", "trivial"] | None
     priority: Literal["p0", "p1", "p2", "p3"]
     tags: Annotated[list[Tag], Field(max_length=50)]
-    platforms: list[Platform]
+    platforms: Platforms
     effort: Annotated[int, Field(ge=1, le=13)] | None
     staged: bool
     release_id: Uuid | None
@@ -50,7 +52,7 @@ class ItemData(RecordData):
 
 class ReleaseData(RecordData):
     project_id: Uuid
-    version: Annotated[str, Field(min_length=1, max_length=100)]
+    version: Annotated[StorableText, Field(min_length=1, max_length=100)]
     target_date: CalendarDate | None
     state: Literal["planned", "submitted", "released"]
     released_at: Timestamp | None
@@ -61,7 +63,7 @@ class ReleaseData(RecordData):
 
 class CommentData(RecordData):
     item_id: Uuid
-    body: Annotated[str, Field(min_length=1, max_length=20_000)]
+    body: Annotated[StorableText, Field(min_length=1, max_length=20_000)]
     created_at: Timestamp
 
 
