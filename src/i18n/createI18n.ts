@@ -1,0 +1,19 @@
+import { createInstance, type i18n as I18n } from "i18next";
+import { en } from "./locales/en";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export function createI18n(): I18n {
+  const i18n = createInstance();
+  i18n.init({
+    lng: "en",
+    resources: { en: { translation: en } },
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}
