@@ -14,6 +14,12 @@ import { runInTransaction } from "./runInTransaction";
 /** What queries run on: `database.reader`, or the handle of an open transaction. */
 export type SqlHandle = SqliteRemoteDatabase;
 
+export interface PageRequest<Row> {
+  /** The last row of the previous page; undefined for the first page. */
+  after: Row | undefined;
+  limit: number;
+}
+
 export interface Commit {
   changedIds: Map<RecordType, Set<string>>;
   /** True when the commit left something to push. */

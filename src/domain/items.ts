@@ -5,6 +5,9 @@ export type ItemStatus = Item["status"];
 export type ItemSeverity = NonNullable<Item["severity"]>;
 export type ItemPriority = Item["priority"];
 
+/** What a list row shows of an item. */
+export type ItemSummary = Omit<Item, "body" | "editTimes">;
+
 export const ITEM_KINDS: ItemKind[] = ["bug", "feature", "idea"];
 export const ITEM_STATUSES: ItemStatus[] = [
   "open",

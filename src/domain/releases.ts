@@ -2,6 +2,12 @@ import type { RecordData, Release } from "./records";
 
 export type ReleaseState = Release["state"];
 
+export const RELEASE_STATES: ReleaseState[] = [
+  "planned",
+  "submitted",
+  "released",
+];
+
 type ReleaseData = RecordData<"release">;
 
 export function buildReleaseData(

@@ -1,0 +1,6 @@
+/** Removes `value` if `values` has it, and adds it otherwise. */
+export function toggleValue<Value>(values: Value[], value: Value): Value[] {
+  return values.includes(value)
+    ? values.filter(entry => entry !== value)
+    : [...values, value];
+}
