@@ -1,0 +1,185 @@
+import { useLayoutEffect, type PropsWithChildren, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Keyboard,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
+import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated, {
+  FadeIn,
+  FadeOut,
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useLayout } from "../../hooks/useLayout";
+import { RADII, SPACING, TRANSITION_MS } from "../../theme/tokens";
+import { createThemedStyles } from "../../theme/useTheme";
+import { AppText } from "../AppText";
+import { Row } from "../Stack";
+import { Overlay } from "./Overlay";
+
+const CLOSE_DISTANCE = 80;
+const CLOSE_VELOCITY = 800;
+
+export interface SheetProps {
+  title: string;
+  /** At the end of the title's line. */
+  accessory?: ReactNode;
+  /** Buttons that stay visible under the scrolling content. */
+  footer?: ReactNode;
+  onClose(): void;
+}
+
+function SheetPanel({
+  title,
+  accessory,
+  footer,
+  onClose,
+  children,
+}: PropsWithChildren<SheetProps>): ReactNode {
+  const styles = useStyles();
+  const { isWide } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: dragOffset.value }],
+  }));
+  const dragGesture = usePanGesture({
+    enabled: !isWide,
+    runOnJS: true,
+    activeOffsetY: SPACING.sm,
+    onUpdate: event => dragOffset.set(Math.max(event.translationY, 0)),
+    onDeactivate: event =>
+      event.translationY > CLOSE_DISTANCE || event.velocityY > CLOSE_VELOCITY
+        ? onClose()
+        : dragOffset.set(withTiming(0, { duration: TRANSITION_MS })),
+  });
+
+  return (
+    <Animated.View
+      entering={(isWide ? FadeIn : SlideInDown).duration(TRANSITION_MS)}
+      exiting={(isWide ? FadeOut : SlideOutDown).duration(TRANSITION_MS)}
+      style={[styles.frame, isWide && styles.dialogFrame]}>
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        style={[
+          styles.panel,
+          isWide ? styles.dialog : { paddingBottom: bottom + SPACING.md },
+          dragStyle,
+        ]}>
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            {!isWide && <View style={styles.grabber} />}
+            <Row gap="md" wraps style={styles.header}>
+              <AppText role="heading" variant="title" numberOfLines={3}>
+                {title}
+              </AppText>
+              {accessory}
+            </Row>
+          </View>
+        </GestureDetector>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroller}
+          contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {!!footer && (
+          <Row gap="sm" wraps style={styles.footer}>
+            {footer}
+          </Row>
+        )}
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+/** A bottom sheet, or a centred dialog in a wide window. It is open for as long as it is rendered. */
+export function Sheet(props: PropsWithChildren<SheetProps>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isWide } = useLayout();
+  const { top } = useSafeAreaInsets();
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Overlay onClose={props.onClose}>
+      <View
+        aria-modal
+        onAccessibilityEscape={props.onClose}
+        style={StyleSheet.absoluteFill}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[
+            styles.positioner,
+            isWide && styles.centered,
+            { paddingTop: top + SPACING.xl },
+          ]}>
+          <Animated.View
+            entering={FadeIn.duration(TRANSITION_MS)}
+            exiting={FadeOut.duration(TRANSITION_MS)}
+            style={styles.backdrop}>
+            <Pressable
+              role="button"
+              aria-label={t("common.closeSheet")}
+              onPress={props.onClose}
+              style={StyleSheet.absoluteFill}
+            />
+          </Animated.View>
+          <SheetPanel {...props} />
+        </KeyboardAvoidingView>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, backdrop }) => ({
+  backdrop: { position: "absolute", inset: 0, backgroundColor: backdrop },
+  positioner: {
+    flex: 1,
+    justifyContent: "flex-end",
+  },
+  centered: { justifyContent: "center", alignItems: "center" },
+  frame: { flexShrink: 1 },
+  dialogFrame: { width: 480, marginBottom: SPACING.xl },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  dialog: {
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.lg,
+    borderRadius: RADII.sheet,
+    borderWidth: 1,
+  },
+  grabber: {
+    width: 36,
+    height: 4,
+    alignSelf: "center",
+    marginTop: 10,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.border,
+  },
+  header: {
+    justifyContent: "space-between",
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  scroller: { flexGrow: 0 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+}));
