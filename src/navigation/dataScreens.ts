@@ -1,0 +1,3 @@
+import type { ScreenDefinitions } from "./screenDefinitions";
+
+export const dataScreens: ScreenDefinitions = {};

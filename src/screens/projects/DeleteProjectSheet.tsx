@@ -1,0 +1,63 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { RowGroup } from "../../components/Card";
+import { ListRow } from "../../components/ListRow";
+import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
+import { showToast } from "../../components/toast";
+import { countProjectContents } from "../../database/queries/projectContents";
+import { writeRecords } from "../../database/writeRecords";
+import type { Project } from "../../domain/records";
+import { useAction } from "../../hooks/useAction";
+import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
+import { useDatabase, useFormatters } from "../../state/contexts";
+
+const CONTENT_NAMES = ["items", "releases", "comments", "attachments"] as const;
+
+export function DeleteProjectSheet({
+  project,
+  onDeleted,
+  onClose,
+}: {
+  project: Project;
+  onDeleted(): void;
+  onClose(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const database = useDatabase();
+  const { data: counts } = useDatabaseQuery({
+    key: ["projectContents", project.id],
+    dependsOn: ["item", "release", "comment", "attachment"],
+    read: handle => countProjectContents(handle, project.id),
+  });
+  const deleteProject = useAction(async () => {
+    await writeRecords(database, writer =>
+      writer.delete("project", [project.id]),
+    );
+    onDeleted();
+    showToast({ message: t("projects.delete.done") });
+  });
+  const rows = CONTENT_NAMES.flatMap(name =>
+    counts?.[name]
+      ? [
+          <ListRow
+            key={name}
+            title={t(`projects.delete.${name}`)}
+            value={formatNumber(counts[name])}
+          />,
+        ]
+      : [],
+  );
+
+  return (
+    <ConfirmSheet
+      isDestructive
+      title={t("projects.delete.title", { name: project.name })}
+      message={t("projects.delete.message")}
+      confirmLabel={t("common.delete")}
+      onConfirm={deleteProject.run}
+      onClose={onClose}>
+      {rows.length > 0 && <RowGroup>{rows}</RowGroup>}
+    </ConfirmSheet>
+  );
+}

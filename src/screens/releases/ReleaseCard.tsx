@@ -1,0 +1,82 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { AppText } from "../../components/AppText";
+import { Badge } from "../../components/Badge";
+import { Card } from "../../components/Card";
+import { ProgressBar } from "../../components/ProgressBar";
+import { Row } from "../../components/Stack";
+import { SyncStateBadge } from "../../components/SyncStateBadge";
+import type { ReleaseProgress } from "../../database/queries/releases";
+import type { Release } from "../../domain/records";
+import { useFormatters } from "../../state/contexts";
+
+const STATE_COLORS = {
+  planned: "accentSecondary",
+  submitted: "info",
+  released: "accent",
+} as const;
+
+export function ReleaseStateBadge({
+  state,
+}: Pick<Release, "state">): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Badge label={t(`releases.state.${state}`)} color={STATE_COLORS[state]} />
+  );
+}
+
+interface ReleaseCardProps {
+  release: Release & ReleaseProgress;
+  isSelected?: boolean;
+  onPress(): void;
+}
+
+export function ReleaseCard({
+  release,
+  isSelected,
+  onPress,
+}: ReleaseCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatCountdown } = useFormatters();
+  const { targetDate, releasedAt, itemCount, resolvedCount } = release;
+  const isReleased = release.state === "released";
+
+  function describeDate(): string {
+    if (isReleased) {
+      return releasedAt ? formatDate(releasedAt) : t("releases.noDate");
+    }
+    return targetDate
+      ? `${formatDate(targetDate)} · ${formatCountdown(targetDate)}`
+      : t("releases.noDate");
+  }
+
+  function describeItems(): string {
+    if (isReleased) {
+      return t("releases.itemCount", { count: itemCount });
+    }
+    return itemCount > 0
+      ? t("releases.progress", { resolved: resolvedCount, total: itemCount })
+      : t("releases.noItems");
+  }
+
+  return (
+    <Card isSelected={isSelected} onPress={onPress}>
+      <Row gap="sm">
+        <AppText variant="title" grows numberOfLines={1}>
+          {release.version}
+        </AppText>
+        <SyncStateBadge syncState={release.syncState} />
+        <ReleaseStateBadge state={release.state} />
+      </Row>
+      {!isReleased && <ProgressBar fraction={resolvedCount / itemCount} />}
+      <Row gap="sm">
+        <AppText variant="label" color="textMuted" grows>
+          {describeItems()}
+        </AppText>
+        <AppText variant="label" color="textMuted">
+          {describeDate()}
+        </AppText>
+      </Row>
+    </Card>
+  );
+}

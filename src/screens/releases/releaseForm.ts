@@ -1,0 +1,41 @@
+import type { TFunction } from "i18next";
+import { z } from "zod";
+import { FIELD_LIMITS } from "../../api/generated/fieldLimits";
+import type { Release } from "../../domain/records";
+import { RELEASE_STATES } from "../../domain/releases";
+import { createTextSchema } from "../createTextSchema";
+
+export type ReleaseFormValues = Pick<
+  Release,
+  "version" | "targetDate" | "state" | "notes"
+>;
+
+export function getReleaseFormValues(
+  release: Release | undefined,
+): ReleaseFormValues {
+  return {
+    version: release?.version ?? "",
+    targetDate: release?.targetDate ?? null,
+    state: release?.state ?? "planned",
+    notes: release?.notes ?? "",
+  };
+}
+
+export function createReleaseFormSchema(
+  t: TFunction,
+  takenVersions: string[],
+): z.ZodType<ReleaseFormValues, ReleaseFormValues> {
+  const limits = FIELD_LIMITS.ReleaseData;
+  return z.object({
+    version: createTextSchema(t, limits.version)
+      .trim()
+      .min(1, t("releases.editor.versionRequired"))
+      .refine(
+        version => !takenVersions.includes(version),
+        t("releases.editor.versionTaken"),
+      ),
+    targetDate: z.string().nullable(),
+    state: z.enum(RELEASE_STATES),
+    notes: createTextSchema(t, limits.notes),
+  });
+}

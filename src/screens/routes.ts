@@ -1,0 +1,58 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ItemKind } from "../domain/items";
+
+export type TabRoutes = {
+  Projects: undefined;
+  Inbox: undefined;
+  Trends: undefined;
+  Settings: undefined;
+};
+
+type ProjectParams = { projectId: string };
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+      ProjectOverview: ProjectParams;
+      ProjectEditor: { projectId?: string };
+      ItemList: ProjectParams & { kind: ItemKind };
+      ItemDetail: { itemId: string };
+      ItemComposer: {
+        projectId?: string;
+        kind?: ItemKind;
+        title?: string;
+        body?: string;
+      };
+      ReleaseList: ProjectParams;
+      ReleaseDetail: { releaseId: string };
+      ReleaseEditor: ProjectParams & { releaseId?: string };
+      ReviewList: ProjectParams;
+      /** `reviewId` is the record's id, not the store's. */
+      ReviewDetail: { reviewId: string };
+      ProjectTrends: ProjectParams;
+      Analytics: ProjectParams;
+      Performance: ProjectParams;
+      Versions: ProjectParams;
+      BetaFeedbackList: ProjectParams;
+      Search: { projectId?: string };
+      Export: { projectId?: string };
+      Import: undefined;
+      SignIn: undefined;
+      SyncSettings: undefined;
+      RecoveredEdits: undefined;
+      StoreConnection: undefined;
+      About: undefined;
+    }
+  }
+}
+
+export type RouteName = keyof ReactNavigation.RootParamList;
+export type Routes = {
+  [Name in RouteName]: ReactNavigation.RootParamList[Name];
+};
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<
+  Routes,
+  Name
+>;

@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+export function RecoveredEditsNotice(_props: { recordId: string }): ReactNode {
+  return null;
+}
