@@ -21,6 +21,7 @@ module.exports = {
   resolver: "react-native-reanimated/jest/resolver",
   roots: ["src", "dev", "test", "scripts"],
   setupFiles: ["react-native-gesture-handler/jestSetup", "./test/setup.js"],
+  setupFilesAfterEnv: ["./test/setupAfterEnvironment.js"],
   testTimeout: 60_000,
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSPILED_PACKAGES.join("|")})/)`,
