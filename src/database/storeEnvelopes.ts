@@ -1,5 +1,5 @@
-// The SQL behind `writeRecords`. Each statement takes all its rows as one JSON
-// parameter, so that a large batch crosses into SQLite once.
+// The SQL behind `writeRecords` and sync. Each statement takes all its rows as
+// one JSON parameter, so that a large batch crosses into SQLite once.
 import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { Envelope, RecordType, SyncState } from "../domain/records";
@@ -31,6 +31,9 @@ export function reportChanges(
   type: RecordType,
   ids: string[],
 ): void {
+  if (ids.length === 0) {
+    return;
+  }
   const changedIds = commit.changedIds.get(type) ?? new Set();
   ids.forEach(id => changedIds.add(id));
   commit.changedIds.set(type, changedIds);

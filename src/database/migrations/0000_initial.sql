@@ -117,6 +117,15 @@ CREATE TABLE `conflict_copies` (
 --> statement-breakpoint
 CREATE INDEX `conflict_copies_unsynced` ON `conflict_copies` (`sync_state`) WHERE "conflict_copies"."sync_state" <> 'synced';--> statement-breakpoint
 CREATE INDEX `conflict_copies_by_record` ON `conflict_copies` (`record_id`);--> statement-breakpoint
+CREATE TABLE `sync_account` (
+	`account_id` text PRIMARY KEY NOT NULL,
+	`server_url` text NOT NULL,
+	`email` text NOT NULL,
+	`epoch` integer NOT NULL,
+	`cursor` text,
+	`last_sync_at` text
+);
+--> statement-breakpoint
 CREATE TABLE `tombstones` (
 	`type` text NOT NULL,
 	`id` text NOT NULL,

@@ -1,4 +1,10 @@
-import { index, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import {
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+} from "drizzle-orm/sqlite-core";
 import type {
   ConflictCopy,
   EditTimes,
@@ -44,3 +50,14 @@ export const conflictCopies = sqliteTable(
     index("conflict_copies_by_record").on(table.recordId),
   ],
 );
+
+/** The account that the local records belong to: one row, or none before the first sign-in. */
+export const syncAccount = sqliteTable("sync_account", {
+  accountId: text("account_id").primaryKey(),
+  serverUrl: text("server_url").notNull(),
+  email: text("email").notNull(),
+  epoch: integer("epoch").notNull(),
+  /** Null until the first page is pulled. */
+  cursor: text("cursor"),
+  lastSyncAt: text("last_sync_at"),
+});
