@@ -65,6 +65,8 @@ module.exports = {
           "error",
           {
             "mode": "jsx-only",
+            // Identifiers such as colour and icon names, and text without letters.
+            "words": { exclude: [/^[a-z][\w.-]*$/, /^\P{L}*$/u] },
             "jsx-attributes": {
               include: [
                 "accessibilityLabel",

@@ -6,7 +6,7 @@ const NETWORK_FAILURE_PATTERN =
 
 /** Fails a test whose page logs a warning or throws. */
 export const test = baseTest.extend({
-  async page({ page }, use) {
+  async page({ page }, runTest) {
     const problems: string[] = [];
     page.on("pageerror", error => problems.push(String(error.stack)));
     page.on("console", message => {
@@ -17,7 +17,7 @@ export const test = baseTest.extend({
         problems.push(message.text());
       }
     });
-    await use(page);
+    await runTest(page);
     expect(problems).toEqual([]);
   },
 });

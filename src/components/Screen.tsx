@@ -23,15 +23,15 @@ export function Screen({
 }: PropsWithChildren<{ background?: ReactNode }>): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
-  const { isWide } = useLayout();
+  // The side rail already clears the left inset.
+  const marginLeft = useLayout().isWide ? 0 : left;
   return (
     <View style={styles.screen}>
       {background}
-      {/* The side rail already clears the left inset. */}
       <View
         style={[
           styles.body,
-          { marginTop: top, marginLeft: isWide ? 0 : left, marginRight: right },
+          { marginTop: top, marginLeft, marginRight: right },
         ]}>
         {children}
       </View>

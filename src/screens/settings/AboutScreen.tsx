@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { AppIcon } from "../../components/AppIcon";
 import { AppText } from "../../components/AppText";
 import { RowGroup } from "../../components/Card";
 import { ListRow } from "../../components/ListRow";
@@ -30,6 +31,7 @@ export function AboutScreen(): ReactNode {
       <ScreenHeader title={t("settings.about.title")} />
       <ScrollContent>
         <Column gap="xs" style={styles.identity}>
+          <AppIcon size={88} />
           <AppText variant="display">{t("common.appName")}</AppText>
           <AppText color="textMuted" isCentered>
             {t("settings.about.tagline")}
