@@ -1,0 +1,113 @@
+import type { Database } from "../database/database";
+import { deleteStoreData } from "../database/deleteStoreData";
+import { readRecord } from "../database/readRecords";
+import { projects } from "../database/schema/tracker";
+import { writeRecords } from "../database/writeRecords";
+import { buildProjectData } from "../domain/projects";
+import type { Project } from "../domain/records";
+import { computeWashColor } from "../domain/washColor";
+import type { FileSystem } from "../platform/files";
+import { saveAsset } from "./saveAsset";
+import type { ListedApp } from "./storeApps";
+
+interface LinkContext {
+  database: Database;
+  files: FileSystem;
+}
+
+type IconFields = Pick<Project, "iconAssetId" | "washColor">;
+
+/** Null when the app has no icon, or the cached file is gone or is not an image. */
+async function importIcon(
+  files: FileSystem,
+  { iconPath }: ListedApp,
+): Promise<IconFields | null> {
+  if (!iconPath || !(await files.getSize(iconPath))) {
+    return null;
+  }
+  const bytes = await files.readBytes(iconPath);
+  let washColor: string | null;
+  try {
+    washColor = computeWashColor(bytes);
+  } catch {
+    return null;
+  }
+  const { assetId } = await saveAsset(files, bytes, {
+    fileName: "icon.png",
+    mimeType: "image/png",
+  });
+  return { iconAssetId: assetId, washColor };
+}
+
+function getLinkFields(
+  app: ListedApp,
+): Pick<Project, "storeAppId" | "sku" | "bundleId"> {
+  return { storeAppId: app.id, sku: app.sku, bundleId: app.bundleId };
+}
+
+/** Drops the data of the app that the project was linked to. An icon that the user chose stays. */
+export async function linkProject(
+  { database, files }: LinkContext,
+  projectId: string,
+  app: ListedApp,
+): Promise<void> {
+  const project = await readRecord(database.reader, "project", projectId);
+  const icon = project?.iconAssetId ? null : await importIcon(files, app);
+  await writeRecords(database, async writer => {
+    if (project?.storeAppId !== app.id) {
+      await deleteStoreData(writer, projectId);
+    }
+    await writer.update("project", [projectId], {
+      ...getLinkFields(app),
+      ...icon,
+    });
+  });
+}
+
+/** The project that is linked to `app`, or else an unlinked one with its bundle id or name. */
+export function findProjectForApp(
+  allProjects: Project[],
+  app: ListedApp,
+): Project | undefined {
+  const unlinkedProjects = allProjects.filter(project => !project.storeAppId);
+  return (
+    allProjects.find(project => project.storeAppId === app.id) ??
+    unlinkedProjects.find(({ bundleId, name }) =>
+      bundleId ? bundleId === app.bundleId : name === app.name,
+    )
+  );
+}
+
+/** Links each app to its existing project, or creates one. Returns the projects' ids in the order of `apps`. */
+export async function addProjectsForApps(
+  context: LinkContext,
+  apps: ListedApp[],
+): Promise<string[]> {
+  const { database, files } = context;
+  const projectIds: string[] = [];
+  for (const app of apps) {
+    const project = findProjectForApp(
+      await database.reader.select().from(projects),
+      app,
+    );
+    if (project) {
+      await linkProject(context, project.id, app);
+      projectIds.push(project.id);
+    } else {
+      const fields = {
+        name: app.name,
+        ...getLinkFields(app),
+        ...(await importIcon(files, app)),
+      };
+      projectIds.push(
+        await writeRecords(database, writer =>
+          writer.create(
+            "project",
+            buildProjectData({ ...fields, createdAt: writer.now }),
+          ),
+        ),
+      );
+    }
+  }
+  return projectIds;
+}
