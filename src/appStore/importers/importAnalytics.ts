@@ -49,7 +49,7 @@ function applyInstance(
   }
   const isSuperseded = Object.entries(day.processingDates).some(
     ([otherSource, otherDate]) =>
-      otherSource.startsWith(`${kind}:`) && otherDate > processingDate,
+      otherSource.startsWith(`${kind}:`) && otherDate >= processingDate,
   );
   return {
     ...day,
