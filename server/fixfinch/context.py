@@ -4,6 +4,8 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
 
+import jwt
+
 from fixfinch.assets.storage import AssetStorage
 from fixfinch.database import Database
 from fixfinch.live.listener import ChangeListener
@@ -16,6 +18,7 @@ Clock = Callable[[], datetime]
 @dataclass(frozen=True)
 class Context:
     settings: Settings
+    token_key: jwt.Key
     database: Database
     mailer: Mailer
     asset_storage: AssetStorage

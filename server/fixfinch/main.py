@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 from datetime import UTC, datetime
 
+import jwt
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
@@ -43,6 +44,7 @@ def create_api() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
         openapi_url=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
     )
     # Assets are served uncompressed, so that Content-Length gives a download its progress.
     app.add_middleware(
@@ -68,6 +70,7 @@ def create_app(
     app = create_api()
     app.state.context = Context(
         settings=settings,
+        token_key=jwt.Key.load(settings.session_secret.get_secret_value(), "HS256"),
         database=Database(settings.database_url),
         mailer=mailer or SmtpMailer(SmtpSettings()),
         asset_storage=AssetStorage(settings.asset_directory),

@@ -11,7 +11,6 @@ from fixfinch.context import Context
 from fixfinch.errors import UnauthorizedError
 
 SESSION_LIFETIME = timedelta(days=365)
-ALGORITHM = "HS256"
 
 
 @dataclass(frozen=True)
@@ -27,15 +26,13 @@ async def create_session(context: Context, email: str) -> tuple[Session, str]:
         repository = AccountRepository(connection)
         account_id = await repository.upsert_account(email)
         session_id = await repository.insert_session(account_id, expires_at)
-    secret = context.settings.session_secret.get_secret_value()
-    token = jwt.encode({"jti": str(session_id), "exp": expires_at}, secret, ALGORITHM)
+    token = jwt.encode({"jti": str(session_id), "exp": expires_at}, context.token_key)
     return Session(session_id, account_id), token
 
 
 async def authenticate_token(context: Context, token: str) -> Session:
-    secret = context.settings.session_secret.get_secret_value()
     try:
-        claims = jwt.decode(token, secret, [ALGORITHM], options={"require": ["jti", "exp"]})
+        claims = jwt.decode(token, context.token_key, options={"require": ["jti", "exp"]})
     except jwt.InvalidTokenError:
         raise UnauthorizedError from None
     session_id = UUID(claims["jti"])

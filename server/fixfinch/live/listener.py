@@ -70,6 +70,7 @@ class ChangeListener:
             self._database_url,
             timeout=CONNECT_TIMEOUT_SECONDS,
             command_timeout=CONNECT_TIMEOUT_SECONDS,
+            server_settings={"application_name": "fixfinch listener"},
         )
         try:
             is_closed = asyncio.Event()

@@ -7,7 +7,7 @@ from typing import Any
 
 from pydantic_core import from_json, to_json
 
-from fixfinch.records.data.conflict import USER_DATA_MODELS
+from fixfinch.records.registry import USER_DATA_MODELS
 from fixfinch.records.stored_record import RecordKey, StoredRecord
 
 # Stored envelopes are not validated again, because their model can have changed since.

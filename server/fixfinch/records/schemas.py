@@ -6,8 +6,9 @@ from pydantic import Field, create_model, model_validator
 from typing_extensions import TypeAliasType
 
 from fixfinch.api.schemas import ApiModel
+from fixfinch.records.data.conflict import ConflictCopyData
 from fixfinch.records.data.fields import EditTimes, NaturalKey, RecordData, Timestamp, Uuid
-from fixfinch.records.registry import NATURAL_KEY_DATA_MODELS, UUID_DATA_MODELS
+from fixfinch.records.registry import NATURAL_KEY_DATA_MODELS, USER_DATA_MODELS
 
 MAX_BATCH_SIZE = 500
 
@@ -40,11 +41,12 @@ def create_envelope_model(
 
 
 ENVELOPE_MODELS = [
-    *(create_envelope_model(name, Uuid, model) for name, model in UUID_DATA_MODELS.items()),
+    *(create_envelope_model(name, Uuid, model) for name, model in USER_DATA_MODELS.items()),
     *(
         create_envelope_model(name, NaturalKey, model)
         for name, model in NATURAL_KEY_DATA_MODELS.items()
     ),
+    create_envelope_model("conflictCopy", NaturalKey, ConflictCopyData),
 ]
 
 # A type checker cannot follow a union that is built at run time.

@@ -1,34 +1,34 @@
 """The losing copy of a concurrent edit."""
 
-from typing import Literal, Self
+from typing import TYPE_CHECKING, Literal
 
-from pydantic import JsonValue, model_validator
+from pydantic import JsonValue, ValidationInfo, field_validator
 
-from fixfinch.records.data import user
 from fixfinch.records.data.fields import EditTimes, RecordData, Timestamp, Uuid
+from fixfinch.records.registry import USER_DATA_MODELS
 
-# The types whose losing edits are saved as conflict copies.
-USER_DATA_MODELS: dict[str, type[RecordData]] = {
-    "project": user.ProjectData,
-    "item": user.ItemData,
-    "release": user.ReleaseData,
-    "comment": user.CommentData,
-    "attachment": user.AttachmentData,
-}
+# A type checker cannot follow a literal that is built at run time.
+if TYPE_CHECKING:
+    UserRecordType = str
+else:
+    UserRecordType = Literal[*USER_DATA_MODELS]
 
 
 class LosingRecord(RecordData):
-    type: Literal["project", "item", "release", "comment", "attachment"]
+    type: UserRecordType
     id: Uuid
     updated_at: Timestamp
     deleted: Literal[False]
     edit_times: EditTimes
     data: dict[str, JsonValue]
 
-    @model_validator(mode="after")
-    def check_data(self) -> Self:
-        USER_DATA_MODELS[self.type].model_validate(self.data)
-        return self
+    @field_validator("data", mode="before")
+    @classmethod
+    def check_data(cls, data: object, info: ValidationInfo) -> object:
+        if "type" not in info.data:
+            raise ValueError("data cannot be validated without a valid type")
+        USER_DATA_MODELS[info.data["type"]].model_validate(data)
+        return data
 
 
 class ConflictCopyData(RecordData):

@@ -27,7 +27,9 @@ Timestamp = Annotated[
 CalendarDate = Annotated[
     str, Field(pattern=rf"^{DATE_PATTERN}$"), AfterValidator(check_calendar_value)
 ]
-EditTimes = Annotated[dict[Uuid, Timestamp], Field(max_length=1000)]
+EditTimes = Annotated[dict[Uuid, Timestamp], Field(max_length=1000, fail_fast=True)]
+# The range that JavaScript represents exactly.
+SafeInteger = Annotated[int, Field(gt=-(2**53), lt=2**53)]
 
 # PostgreSQL cannot store U+0000. The JSON parser has already rejected lone surrogates.
 StorableText = Annotated[str, Field(pattern=r"^[^\x00]*$")]

@@ -9,6 +9,7 @@ from fixfinch.records.data.fields import (
     CalendarDate,
     LongText,
     RecordData,
+    SafeInteger,
     ShortText,
     Timestamp,
     Uuid,
@@ -34,8 +35,8 @@ class SalesRow(RecordData):
     sku: Annotated[ShortText, Field(description="The app's SKU, also on an in-app purchase row")]
     territory: Annotated[ShortText, Field(description="ISO 3166-1 alpha-3")]
     product_type: ShortText
-    units: int
-    proceeds: Annotated[str, Field(pattern=r"^-?\d{1,15}(\.\d{1,6})?$")]
+    units: SafeInteger
+    proceeds: Annotated[str, Field(pattern=r"^-?[0-9]{1,15}(\.[0-9]{1,6})?$")]
     currency: ShortText
     is_approximate: Annotated[bool, Field(description="The row holds a partial refund")]
 
@@ -43,7 +44,7 @@ class SalesRow(RecordData):
 class SalesReportData(RecordData):
     vendor_hash: ShortText
     date: CalendarDate
-    rows: list[SalesRow]
+    rows: Annotated[list[SalesRow], Field(fail_fast=True)]
 
 
 class AnalyticsDayData(RecordData):
@@ -51,15 +52,18 @@ class AnalyticsDayData(RecordData):
 
     project_id: Uuid
     date: CalendarDate
-    impressions: int | None
-    unique_impressions: int | None
-    page_views: int | None
-    downloads: int | None
-    sessions: int | None
-    crashes: int | None
+    impressions: SafeInteger | None
+    unique_impressions: SafeInteger | None
+    page_views: SafeInteger | None
+    downloads: SafeInteger | None
+    sessions: SafeInteger | None
+    crashes: SafeInteger | None
     processing_dates: Annotated[
         dict[ShortText, CalendarDate],
-        Field(description="For each report, the processing date of the instance in use"),
+        Field(
+            description="For each report, the processing date of the instance in use",
+            fail_fast=True,
+        ),
     ]
 
 
@@ -73,7 +77,7 @@ class BetaFeedbackData(RecordData):
     device_model: ShortText | None
     os_version: ShortText | None
     created_date: Timestamp
-    screenshots: list[AssetFile]
+    screenshots: Annotated[list[AssetFile], Field(fail_fast=True)]
     crash_log: AssetFile | None
     crash_signature: ShortText | None
     crash_location: Annotated[
