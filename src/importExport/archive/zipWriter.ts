@@ -1,0 +1,82 @@
+import { strToU8, Zip, ZipDeflate, type ZipInputFile } from "fflate";
+import type { FileSystem } from "../../platform/files";
+import { concatenateBytes } from "./concatenateBytes";
+
+const CHUNK_BYTES = 256 * 1024;
+const DEFLATE_METHOD = 8;
+
+/** Zip stores local time, so a fixed local time gives the same bytes in every time zone. */
+const ENTRY_TIME = new Date(2000, 0, 1, 12);
+
+/** Appends entries to a zip file. It holds about one chunk of their content at a time. */
+export class ZipWriter {
+  private pendingChunks: Uint8Array[] = [];
+  private pendingByteCount = 0;
+  private readonly zip = new Zip((error, chunk) => {
+    if (error) {
+      throw error;
+    }
+    this.pendingChunks.push(chunk);
+    this.pendingByteCount += chunk.length;
+  });
+
+  constructor(
+    private readonly files: FileSystem,
+    private readonly archivePath: string,
+  ) {}
+
+  async addText(entryPath: string, text: string): Promise<void> {
+    this.startEntry(entryPath, 6).push(strToU8(text), true);
+    await this.flush(CHUNK_BYTES);
+  }
+
+  /** Does not compress, because most attachments already are. */
+  async addFile(
+    entryPath: string,
+    source: { path: string; sizeBytes: number },
+    onChunk: () => Promise<void>,
+  ): Promise<void> {
+    const deflater = this.startEntry(entryPath, 0);
+    for (let offset = 0; offset < source.sizeBytes; offset += CHUNK_BYTES) {
+      const length = Math.min(CHUNK_BYTES, source.sizeBytes - offset);
+      deflater.push(await this.files.readBytes(source.path, { offset, length }));
+      await this.flush(CHUNK_BYTES);
+      await onChunk();
+    }
+    deflater.push(new Uint8Array(), true);
+  }
+
+  async finish(): Promise<void> {
+    this.zip.end();
+    await this.flush(0);
+  }
+
+  /** `Zip` keeps each entry until its end, so it gets a plain one without the deflater's buffers. */
+  private startEntry(filename: string, level: 0 | 6): ZipDeflate {
+    const entry: ZipInputFile = {
+      filename,
+      size: 0,
+      crc: 0,
+      compression: DEFLATE_METHOD,
+      mtime: ENTRY_TIME,
+    };
+    this.zip.add(entry);
+    const deflater = new ZipDeflate(filename, { level, mem: 1 });
+    deflater.ondata = (error, chunk, isFinal) => {
+      entry.size = deflater.size;
+      entry.crc = deflater.crc;
+      entry.ondata?.(error, chunk, isFinal);
+    };
+    return deflater;
+  }
+
+  private async flush(minByteCount: number): Promise<void> {
+    if (this.pendingByteCount < minByteCount) {
+      return;
+    }
+    const bytes = concatenateBytes(this.pendingChunks);
+    this.pendingChunks = [];
+    this.pendingByteCount = 0;
+    await this.files.appendBytes(this.archivePath, bytes);
+  }
+}

@@ -1,0 +1,46 @@
+import { strFromU8, strToU8 } from "fflate";
+import { ImportError } from "./importError";
+import { MAX_NESTING_DEPTH } from "./limits";
+
+/** Decodes UTF-8 and gives every line a `\n` ending. Another encoding is refused, not guessed. */
+export function decodeText(bytes: Uint8Array): string {
+  try {
+    const text = strFromU8(bytes);
+    // The decoder substitutes for invalid bytes, and may drop a byte order mark.
+    const encoded = strToU8(text);
+    const offset = bytes.length - encoded.length;
+    const isLossless = encoded.every(
+      (byte, index) => byte === bytes[offset + index],
+    );
+    if (isLossless && !text.includes("\0")) {
+      return text.replace(/^\ufeff/, "").replace(/\r\n?/g, "\n");
+    }
+  } catch {
+    // On Hermes the decoder throws when the last sequence is incomplete.
+  }
+  throw new ImportError("notUtf8");
+}
+
+function checkJsonDepth(text: string): void {
+  let depth = 0;
+  let isInString = false;
+  for (const [token] of text.matchAll(/\\.|["[\]{}]/g)) {
+    if (token === '"') {
+      isInString = !isInString;
+    } else if (!isInString) {
+      depth += token === "[" || token === "{" ? 1 : -1;
+    }
+    if (depth > MAX_NESTING_DEPTH) {
+      throw new ImportError("nestedTooDeeply");
+    }
+  }
+}
+
+export function parseJson(text: string): unknown {
+  checkJsonDepth(text);
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new ImportError("invalidJson");
+  }
+}
