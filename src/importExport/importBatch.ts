@@ -76,7 +76,10 @@ function describeIssue(
   if ((data[field] ?? "") === "") {
     return { reason: "missingField", field };
   }
-  return { reason: code === "too_big" ? "fieldTooLarge" : "invalidField", field };
+  return {
+    reason: code === "too_big" ? "fieldTooLarge" : "invalidField",
+    field,
+  };
 }
 
 /** Everything that one file holds. It accepts only records that the server would. */

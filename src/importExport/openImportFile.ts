@@ -2,11 +2,7 @@ import type { PickedFile } from "../platform/files";
 import { createByteSource } from "./archive/byteSource";
 import type { ImportBatch } from "./importBatch";
 import { ImportError } from "./importError";
-import {
-  MAX_ARCHIVE_BYTES,
-  MAX_TRACKER_FILE_BYTES,
-  MEGABYTE,
-} from "./limits";
+import { MAX_ARCHIVE_BYTES, MAX_TRACKER_FILE_BYTES, MEGABYTE } from "./limits";
 import { decodeText } from "./parseText";
 import type { ImportDependencies } from "./previewImport";
 import { readExportArchive } from "./readExportArchive";

@@ -12,7 +12,8 @@ export function decodeText(bytes: Uint8Array): string {
     const isLossless = encoded.every(
       (byte, index) => byte === bytes[offset + index],
     );
-    if (isLossless && !text.includes("\0")) {
+    // UTF-16 of ASCII text is valid UTF-8, with NUL as every second character.
+    if (isLossless && !text.slice(0, 2).includes("\0")) {
       return text.replace(/^\ufeff/, "").replace(/\r\n?/g, "\n");
     }
   } catch {

@@ -112,7 +112,10 @@ export async function findItemIdsByAnyTerm(
   const rows = await handle.values<[string]>(sql`
     select document.record_id from ${INDEXED_DOCUMENTS}
     where ${joinConditions([
-      sql`search_index match ${`title: (${buildMatchExpression(terms, "OR")})`}`,
+      sql`search_index match ${`title: (${buildMatchExpression(
+        terms,
+        "OR",
+      )})`}`,
       sql`document.type = 'item'`,
       isInProject(projectId),
     ])}

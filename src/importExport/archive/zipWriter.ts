@@ -39,7 +39,9 @@ export class ZipWriter {
     const deflater = this.startEntry(entryPath, 0);
     for (let offset = 0; offset < source.sizeBytes; offset += CHUNK_BYTES) {
       const length = Math.min(CHUNK_BYTES, source.sizeBytes - offset);
-      deflater.push(await this.files.readBytes(source.path, { offset, length }));
+      deflater.push(
+        await this.files.readBytes(source.path, { offset, length }),
+      );
       await this.flush(CHUNK_BYTES);
       await onChunk();
     }

@@ -127,12 +127,14 @@ export function formatItemDocument(
     heading: "Attachments",
     text: attachments.map(formatAttachmentLink).join("\n"),
   };
-  const commentSections = comments.map(({ id, createdAt, updatedAt, body }) => ({
-    name: "comment",
-    attributes: { id, createdAt, updatedAt },
-    heading: `Comment, ${createdAt.slice(0, 16).replace("T", " ")} UTC`,
-    text: body,
-  }));
+  const commentSections = comments.map(
+    ({ id, createdAt, updatedAt, body }) => ({
+      name: "comment",
+      attributes: { id, createdAt, updatedAt },
+      heading: `Comment, ${createdAt.slice(0, 16).replace("T", " ")} UTC`,
+      text: body,
+    }),
+  );
   return (
     frontMatter +
     formatSections(item.body, [

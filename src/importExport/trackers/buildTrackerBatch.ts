@@ -54,7 +54,9 @@ function fitIssue(
   }
 
   // An estimate of zero means none.
-  const effort = issue.effort ? Math.min(issue.effort, LIMITS.effort) : undefined;
+  const effort = issue.effort
+    ? Math.min(issue.effort, LIMITS.effort)
+    : undefined;
   if (effort && effort !== issue.effort) {
     batch.adjusted.push({
       ...notice,

@@ -1,37 +1,12 @@
-import { UNRESOLVED_STATUSES, type ItemStatus } from "../../domain/items";
+import { UNRESOLVED_STATUSES } from "../../domain/items";
 import { createKeyNumberer } from "../collections";
+import type { SkipReason } from "../importBatch";
 import type { Checkpoint } from "../task";
-import { convertJiraMarkup } from "./jiraMarkup";
-import { parseDate, type DateOrder } from "./parseDate";
+import { convertRow, type Conversion } from "./convertRow";
 import type { Table, TableRow } from "./parseTable";
-import {
-  createCellReader,
-  getCells,
-  listStatusValues,
-  resolveDateOrder,
-  type ColumnField,
-  type TableMapping,
-} from "./tableMapping";
-import type { TrackerComment, TrackerFile, TrackerIssue } from "./trackerIssue";
-import {
-  findInLabels,
-  findKind,
-  findPriority,
-  findSeverity,
-  findStatus,
-} from "./vocabulary";
-
-// Jira packs these into one cell each, after the date and the author.
-const JIRA_COMMENT = /^([^;]*);[^;]*;([^]*)$/;
-const JIRA_ATTACHMENT = /^[^;]*;[^;]*;([^;[\]]*);(https?:\S+)$/;
-
-interface Conversion {
-  table: Table;
-  columns: TableMapping["columns"];
-  dateOrder: DateOrder;
-  adjusted: TrackerFile["adjusted"];
-  readStatus(row: TableRow): ItemStatus | undefined;
-}
+import { createCellReader, getCells, listStatusValues, resolveDateOrder, type ColumnField, type TableMapping } from "./tableMapping";
+import type { TrackerFile } from "./trackerIssue";
+import { findStatus } from "./vocabulary";
 
 function createStatusReader(
   table: Table,
@@ -57,106 +32,22 @@ function createStatusReader(
   };
 }
 
-function convertText({ table }: Conversion, text: string): string {
-  return table.dialect === "jira" ? convertJiraMarkup(text) : text;
-}
-
-function convertComment(conversion: Conversion, cell: string): TrackerComment {
-  const [, dateText = "", text = ""] = JIRA_COMMENT.exec(cell) ?? [];
-  const date = parseDate(dateText, conversion.dateOrder);
-  return {
-    key: date ? dateText : "",
-    body: convertText(conversion, date ? text : cell),
-    createdAt: date?.timestamp,
-  };
-}
-
-/** A tracker's due date reads better without its time. A spreadsheet's cells stay as typed. */
-function formatDetail({ table, dateOrder }: Conversion, cell: string): string {
-  const isNamedDate = table.dialect !== "spreadsheet" && /[a-z]/i.test(cell);
-  const date = isNamedDate ? parseDate(cell, dateOrder) : undefined;
-  return date?.calendarDate ?? cell.replace(JIRA_ATTACHMENT, "[$1]($2)");
-}
-
-function convertBody(conversion: Conversion, row: TableRow): string {
-  const { table, columns } = conversion;
-  const [description = ""] = getCells(row, columns, "body");
-  const details = row.cells.flatMap((cell, index) => {
-    if (columns[index] !== "detail" || cell.trim() === "") {
-      return [];
-    }
-    const header = table.headers[index];
-    const value = formatDetail(conversion, cell.trim());
-    return header ? `- **${header}:** ${value}` : `- ${value}`;
-  });
-  return [convertText(conversion, description), details.join("\n")]
-    .filter(Boolean)
-    .join("\n\n");
-}
-
-function parseEffort(text: string): number | undefined {
-  return /^\d+([.,]\d{1,2})?$/.test(text)
-    ? Math.ceil(Number(text.replace(",", ".")))
-    : undefined;
-}
-
-function convertRow(
-  conversion: Conversion,
+function findRowProblem(
+  { table, columns }: Conversion,
   row: TableRow,
-): Omit<TrackerIssue, "key"> {
-  const { columns, dateOrder } = conversion;
-  const { rowNumber } = row;
-  const getCell = (field: ColumnField): string | undefined =>
-    getCells(row, columns, field)[0];
-  const title = getCell("title") ?? "";
-
-  /** Reports a value that `parseValue` does not understand, and leaves its field unset. */
-  function parseCell<Value>(
-    field: ColumnField,
-    parseValue: (text: string) => Value | undefined,
-  ): Value | undefined {
-    const text = getCell(field);
-    const value = text === undefined ? undefined : parseValue(text);
-    if (text !== undefined && value === undefined) {
-      conversion.adjusted.push({
-        reason: "unknownValue",
-        label: title,
-        rowNumber,
-        field,
-        value: text,
-      });
-    }
-    return value;
+): { reason: SkipReason; field?: ColumnField } | undefined {
+  if (row.cells.slice(table.headers.length).some(cell => cell.trim() !== "")) {
+    return { reason: "extraCells" };
   }
-
-  const parseTime = (text: string): string | undefined =>
-    parseDate(text, dateOrder)?.timestamp;
-  const tags = getCells(row, columns, "tags").flatMap(cell =>
-    cell.split(/[,;\n]/),
-  );
-  const version = getCell("release");
-  const hasBody = columns.includes("body") || columns.includes("detail");
-  return {
-    rowNumber,
-    title,
-    reference: getCell("reference"),
-    body: hasBody ? convertBody(conversion, row) : undefined,
-    kind: parseCell("kind", findKind) ?? findInLabels(tags, findKind),
-    status: conversion.readStatus(row),
-    priority: parseCell("priority", findPriority),
-    severity: parseCell("severity", findSeverity),
-    tags: columns.includes("tags") ? tags : undefined,
-    effort: parseCell("effort", parseEffort),
-    release: version === undefined ? undefined : { version },
-    createdAt: parseCell("createdAt", parseTime),
-    updatedAt: parseCell("updatedAt", parseTime),
-    comments: getCells(row, columns, "comments").map(cell =>
-      convertComment(conversion, cell),
-    ),
-  };
+  // A tracker gives every issue a key and a status. A row with neither is a total or a note.
+  const isEmpty = (field: ColumnField): boolean =>
+    columns.includes(field) && getCells(row, columns, field).length === 0;
+  const isFooter =
+    table.dialect !== "spreadsheet" && isEmpty("reference") && isEmpty("status");
+  return isFooter ? { reason: "missingField", field: "reference" } : undefined;
 }
 
-export function findProjectName(table: Table): string | undefined {
+function findProjectName(table: Table): string | undefined {
   const header = table.dialect === "linear" ? "Team" : "Project name";
   const [firstRow] = table.rows;
   return (firstRow && createCellReader(table, header)(firstRow)) || undefined;
@@ -185,11 +76,10 @@ export async function convertTable(
   const numberKey = createKeyNumberer();
 
   for (const [index, row] of table.rows.entries()) {
-    const extraCells = row.cells.slice(table.headers.length);
-    if (extraCells.some(cell => cell.trim() !== "")) {
+    const problem = findRowProblem(conversion, row);
+    if (problem) {
       const [label = ""] = getCells(row, mapping.columns, "title");
-      const { rowNumber } = row;
-      file.skipped.push({ reason: "extraCells", label, rowNumber });
+      file.skipped.push({ ...problem, label, rowNumber: row.rowNumber });
       continue;
     }
     const issue = convertRow(conversion, row);

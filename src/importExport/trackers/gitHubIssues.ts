@@ -5,18 +5,20 @@ import { ImportError } from "../importError";
 import { MAX_TRACKER_ROW_COUNT } from "../limits";
 import { parseJson } from "../parseText";
 import type { Checkpoint } from "../task";
+import { parseDate } from "./parseDate";
 import type { TrackerFile, TrackerIssue } from "./trackerIssue";
 import { findInLabels, findKind, findPriority, findStatus } from "./vocabulary";
 
 const text = z.string().nullish();
-const time = z.iso
-  .datetime({ offset: true })
-  .transform(value => new Date(value).toISOString())
+const time = z
+  .string()
+  .transform(value => parseDate(value, "dayFirst")?.timestamp)
+  .pipe(z.string())
   .nullish();
 
 const ISSUE_SCHEMA = z.object({
   title: z.string(),
-  number: z.number().nullish(),
+  number: z.union([z.number(), z.string()]).nullish(),
   url: text,
   body: text,
   state: text,
@@ -43,16 +45,17 @@ type GitHubIssue = z.infer<typeof ISSUE_SCHEMA>;
 
 /** GitHub inserts uploaded images as HTML, which the app does not render. */
 function convertBody(body: string): string {
-  return body
-    .replace(/\r\n/g, "\n")
-    .replace(/<img\s[^<>]*>/g, tag => {
-      const url = /\ssrc="([^"\s()]+)"/.exec(tag)?.[1];
-      const description = /\salt="([^"[\]]*)"/.exec(tag)?.[1] ?? "";
-      return url ? `![${description}](${url})` : tag;
-    });
+  return body.replace(/\r\n/g, "\n").replace(/<img\s[^<>]*>/g, tag => {
+    const url = /\ssrc="([^"\s()]+)"/.exec(tag)?.[1];
+    const description = /\salt="([^"[\]]*)"/.exec(tag)?.[1] ?? "";
+    return url ? `![${description}](${url})` : tag;
+  });
 }
 
-function getStatus({ state, stateReason }: GitHubIssue): ItemStatus | undefined {
+function getStatus({
+  state,
+  stateReason,
+}: GitHubIssue): ItemStatus | undefined {
   const status = findStatus(state ?? "");
   return status === "closed" ? findStatus(stateReason ?? "") ?? status : status;
 }

@@ -38,7 +38,8 @@ function convertInlineMarkup(line: string): string {
       index % 2 === 1
         ? `\`${part}\``
         : INLINE_RULES.reduce(
-            (text, [pattern, replacement]) => text.replace(pattern, replacement),
+            (text, [pattern, replacement]) =>
+              text.replace(pattern, replacement),
             part,
           ),
     )

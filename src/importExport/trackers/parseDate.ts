@@ -13,10 +13,12 @@ export interface ParsedDate {
 }
 
 const MAX_DATE_LENGTH = 100;
-const MONTH_NAMES = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
+const MONTH_NAMES = "jan feb mar apr may jun jul aug sep oct nov dec".split(
+  " ",
+);
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
 const TIME =
-  /T?(\d{1,2}):(\d{2})(?::(\d{2})(?:[.,](\d+))?)?\s*([ap]m)?\s*(Z|GMT|UTC)?([+-]\d{2}:?\d{2})?(\s*\(.*\))?/i;
+  /T?(?<!\d)([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,](\d+))?)?\s*([ap]m)?\s*(Z|GMT|UTC)?([+-]\d{2}:?\d{2})?(\s*\(.*\))?/i;
 
 /** Spreadsheets count days from this date. Five digits cover 1927 to 2173. */
 const SERIAL_EPOCH = "1899-12-30";
@@ -28,10 +30,7 @@ function padNumber(value: number | string | undefined): string {
 }
 
 /** Returns the year, the month and the day. */
-function orderParts(
-  parts: string[],
-  order: DateOrder,
-): (string | undefined)[] {
+function orderParts(parts: string[], order: DateOrder): (string | undefined)[] {
   const [first = "", second = "", third] = parts;
   if (/^\d{4}$/.test(first)) {
     return [first, second, third];
@@ -89,7 +88,10 @@ export function parseDate(
   }
   const dateText = SERIAL_NUMBER.test(text) ? expandSerialNumber(text) : text;
   const timeMatch = TIME.exec(dateText);
-  const calendarDate = parseCalendarDate(dateText.replace(TIME, " ").trim(), order);
+  const calendarDate = parseCalendarDate(
+    dateText.replace(TIME, " ").trim(),
+    order,
+  );
   const time = dayjs(
     `${calendarDate}T${timeMatch ? formatTime(timeMatch) : "12:00:00"}`,
   );

@@ -101,7 +101,8 @@ export function parseTable(text: string): Table {
     .map((cells, index) => ({ rowNumber: index + 1, cells }))
     .slice(rowIndex + 1)
     .filter(
-      ({ cells }) => countFilledCells(cells) > 0 && !isEqual(cells, headerCells),
+      ({ cells }) =>
+        countFilledCells(cells) > 0 && !isEqual(cells, headerCells),
     );
   if (
     rows.length > MAX_TRACKER_ROW_COUNT ||
