@@ -4,7 +4,12 @@ import { parseDate, type DateOrder } from "./parseDate";
 import type { Table, TableRow } from "./parseTable";
 import { getCells, type ColumnField, type TableMapping } from "./tableMapping";
 import type { TrackerComment, TrackerFile, TrackerIssue } from "./trackerIssue";
-import { findInLabels, findKind, findPriority, findSeverity } from "./vocabulary";
+import {
+  findInLabels,
+  findKind,
+  findPriority,
+  findSeverity,
+} from "./vocabulary";
 
 // Jira packs these into one cell each, after the date and the author.
 const JIRA_COMMENT = /^([^;]*);[^;]*;([^]*)$/;
@@ -115,4 +120,3 @@ export function convertRow(
     ),
   };
 }
-

@@ -116,7 +116,11 @@ it("skips a row with more cells than the header", async () => {
 });
 
 it("skips a total under a tracker's rows", async () => {
-  const { skipped } = await convertLines(JIRA_HEADER, "Crash,T-1,Bug,Done", "Total");
+  const { skipped } = await convertLines(
+    JIRA_HEADER,
+    "Crash,T-1,Bug,Done",
+    "Total",
+  );
 
   expect(skipped).toMatchObject([{ label: "Total", rowNumber: 3 }]);
 });

@@ -4,7 +4,14 @@ import type { SkipReason } from "../importBatch";
 import type { Checkpoint } from "../task";
 import { convertRow, type Conversion } from "./convertRow";
 import type { Table, TableRow } from "./parseTable";
-import { createCellReader, getCells, listStatusValues, resolveDateOrder, type ColumnField, type TableMapping } from "./tableMapping";
+import {
+  createCellReader,
+  getCells,
+  listStatusValues,
+  resolveDateOrder,
+  type ColumnField,
+  type TableMapping,
+} from "./tableMapping";
 import type { TrackerFile } from "./trackerIssue";
 import { findStatus } from "./vocabulary";
 
@@ -43,7 +50,9 @@ function findRowProblem(
   const isEmpty = (field: ColumnField): boolean =>
     columns.includes(field) && getCells(row, columns, field).length === 0;
   const isFooter =
-    table.dialect !== "spreadsheet" && isEmpty("reference") && isEmpty("status");
+    table.dialect !== "spreadsheet" &&
+    isEmpty("reference") &&
+    isEmpty("status");
   return isFooter ? { reason: "missingField", field: "reference" } : undefined;
 }
 
