@@ -7,9 +7,9 @@ import {
   toLocalNoon,
 } from "../../src/domain/calendarDates";
 import { buildItemData } from "../../src/domain/items";
-import { buildProjectData } from "../../src/domain/projects";
 import { buildReleaseData } from "../../src/domain/releases";
 import type { Services } from "../../src/platform/services";
+import { connectSampleStore } from "../fakeStore";
 import { SAMPLE_PROJECTS, type SampleProject } from "./sampleProjects";
 
 const HOUR_MS = 3_600_000;
@@ -86,19 +86,20 @@ async function fillProject(
   }
 }
 
-/** Fills an empty device with three apps, through the app's own write and import paths. */
+/**
+ * Fills an empty device with three apps, through the app's own write and import
+ * paths. `services.fetch` must be a fake store's.
+ */
 export async function loadSampleData(services: Services): Promise<void> {
   const database = await openDatabase(services);
   if ((await readProjects(database.reader)).length > 0) {
     return;
   }
-  for (const sample of SAMPLE_PROJECTS) {
-    const projectId = await writeRecords(database, writer =>
-      writer.create(
-        "project",
-        buildProjectData({ name: sample.name, createdAt: writer.now }),
-      ),
-    );
-    await fillProject(database, projectId, sample);
+  await connectSampleStore(services, database);
+  for (const project of await readProjects(database.reader)) {
+    const sample = SAMPLE_PROJECTS.find(({ name }) => name === project.name);
+    if (sample) {
+      await fillProject(database, project.id, sample);
+    }
   }
 }

@@ -56,7 +56,13 @@ export class StoreSession {
     scope: RefreshScope,
     options: { isDueOnly: boolean },
   ): Promise<void> {
-    const targets = await listRefreshTargets(this.database.reader);
+    // A database that cannot be read shows on every screen; there is nothing to refresh then.
+    const targets = await listRefreshTargets(this.database.reader).catch(
+      () => null,
+    );
+    if (!targets) {
+      return;
+    }
     this.pruneStatuses(targets);
     const { refreshStatuses } = this.state.getState();
     const now = this.services.clock.now();
