@@ -43,6 +43,10 @@ const COMPARED_FIELDS = {
   [Type in UserRecordType]: readonly (keyof RecordData<Type>)[];
 };
 
+export const USER_RECORD_TYPES = Object.keys(
+  COMPARED_FIELDS,
+) as UserRecordType[];
+
 export type ComparedField = (typeof COMPARED_FIELDS)[UserRecordType][number];
 
 /** Fields that the app derives from a compared field, and that are restored with it. */
@@ -52,13 +56,17 @@ const DERIVED_FIELDS: Partial<Record<ComparedField, UserField>> = {
   state: "releasedAt",
 };
 
-/** Without a current copy every field differs. */
+export function isBlank(value: unknown): boolean {
+  return Array.isArray(value) ? value.length === 0 : !value;
+}
+
+/** Without a current copy, the fields that have a value. */
 export function findDifferingFields(
   { type, data }: ConflictCopy["losingRecord"],
   current: FieldValues | null,
 ): ComparedField[] {
-  return COMPARED_FIELDS[type].filter(
-    field => !current || !isEqual(data[field], current[field]),
+  return COMPARED_FIELDS[type].filter(field =>
+    current ? !isEqual(data[field], current[field]) : !isBlank(data[field]),
   );
 }
 

@@ -11,7 +11,7 @@ import {
   listOrphans,
   moveOrphan,
   restoreConflictCopy,
-} from "../database/recoveredEdits";
+} from "../database/queries/recoveredEdits";
 import { writeRecords } from "../database/writeRecords";
 
 const MINUTE_MS = 60_000;

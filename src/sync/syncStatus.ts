@@ -1,5 +1,6 @@
 import { HttpError, NetworkError } from "../api/errors";
 import type { SyncAccount } from "../database/syncAccount";
+import type { QueueCounts } from "../database/syncQueue";
 
 /** `storage` is any failure on the device, such as a full disk. */
 export type SyncFailure = "network" | "server" | "storage";
@@ -35,4 +36,43 @@ export function classifyFailure(error: unknown): SyncFailure {
     return "network";
   }
   return error instanceof HttpError ? "server" : "storage";
+}
+
+export type SyncCondition =
+  | SyncFailure
+  | "local"
+  | "paused"
+  | "downloading"
+  | "offline"
+  | "refused"
+  | "syncing"
+  | "upToDate";
+
+/** The one thing that the user most needs to know; undefined while the account is being read. */
+export function getSyncCondition(
+  status: SyncStatus,
+  counts: QueueCounts,
+): SyncCondition | undefined {
+  if (!status.isLoaded) {
+    return status.failure?.kind;
+  }
+  if (!status.isSignedIn) {
+    return status.account ? "paused" : "local";
+  }
+  if (!status.isOnline) {
+    return "offline";
+  }
+  if (status.pulledCount > 0) {
+    return "downloading";
+  }
+  if (status.failure) {
+    return status.failure.kind;
+  }
+  if (counts.pending > 0) {
+    return "syncing";
+  }
+  if (counts.failed > 0) {
+    return "refused";
+  }
+  return status.lastSyncAt ? "upToDate" : "downloading";
 }

@@ -3,7 +3,7 @@ import { strToU8 } from "fflate";
 import { v4 as createUuid } from "uuid";
 import { getAssetPath } from "../../src/database/assetFiles";
 import { getRecordTable } from "../../src/database/recordTables";
-import { restoreConflictCopy } from "../../src/database/recoveredEdits";
+import { restoreConflictCopy } from "../../src/database/queries/recoveredEdits";
 import {
   writeRecords,
   type RecordWriter,

@@ -5,7 +5,7 @@ import { getAssetPath, storeAssetFile } from "../../src/database/assetFiles";
 import { openDatabase, type Database } from "../../src/database/database";
 import { readEnvelopes, readRecord } from "../../src/database/readRecords";
 import { getRecordTable, RECORD_TYPES } from "../../src/database/recordTables";
-import { listConflictCopies } from "../../src/database/recoveredEdits";
+import { listConflictCopies } from "../../src/database/queries/recoveredEdits";
 import { tombstones } from "../../src/database/schema/sync";
 import { countQueuedRecords } from "../../src/database/syncQueue";
 import { writeRecords } from "../../src/database/writeRecords";

@@ -1,5 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Notice } from "../../components/Notice";
+import { listConflictCopies } from "../../database/queries/recoveredEdits";
+import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
 
-export function RecoveredEditsNotice(_props: { recordId: string }): ReactNode {
-  return null;
+/** Leads to the latest recovered edit of the record, or of an item's comments and attachments. */
+export function RecoveredEditsNotice({
+  recordId,
+}: {
+  recordId: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: [copy] = [] } = useDatabaseQuery({
+    key: ["latestConflictCopy", recordId],
+    dependsOn: ["conflictCopy"],
+    read: handle => listConflictCopies(handle, { recordId, limit: 1 }),
+  });
+  return (
+    copy && (
+      <Notice
+        icon="clock-rotate-left"
+        color="warningIcon"
+        title={t("sync.recovered.notice.title")}
+        message={t("sync.recovered.notice.message")}
+        action={{
+          label: t("sync.recovered.notice.action"),
+          onPress: () =>
+            navigation.navigate("RecoveredEdit", { copyId: copy.id }),
+        }}
+      />
+    )
+  );
 }

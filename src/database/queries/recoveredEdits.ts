@@ -1,20 +1,33 @@
 // What sync keeps for the user to decide: conflict copies, and records whose parent was deleted.
 import { desc, eq, inArray, or, sql, type SQL } from "drizzle-orm";
-import type { ConflictCopy, RecordData, StoredRecord } from "../domain/records";
+import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
+import type {
+  ConflictCopy,
+  RecordData,
+  RecordType,
+  StoredRecord,
+} from "../../domain/records";
 import {
   pickRestoredValues,
   type ComparedField,
+  type FieldValues,
   type OrphanType,
   type UserRecordType,
-} from "../domain/recoveredEdits";
-import type { Database, SqlHandle } from "./database";
-import { readRecord } from "./readRecords";
-import { getRecordTable, RECORD_TABLES } from "./recordTables";
-import { conflictCopies, tombstones } from "./schema/sync";
-import { attachments, comments } from "./schema/tracker";
-import { RecordNotFoundError, writeRecords } from "./writeRecords";
+} from "../../domain/recoveredEdits";
+import type { Database, SqlHandle } from "../database";
+import { readRecord } from "../readRecords";
+import { getRecordTable, RECORD_TABLES } from "../recordTables";
+import { conflictCopies, tombstones } from "../schema/sync";
+import { attachments, comments, items, projects } from "../schema/tracker";
+import { RecordNotFoundError, writeRecords } from "../writeRecords";
 
 const ORPHAN_TYPES: OrphanType[] = ["item", "release", "comment", "attachment"];
+
+export const RECOVERED_EDIT_TYPES: RecordType[] = [
+  "conflictCopy",
+  "project",
+  ...ORPHAN_TYPES,
+];
 
 export interface Orphan {
   type: OrphanType;
@@ -96,6 +109,25 @@ export async function countRecoveredEdits(handle: SqlHandle): Promise<number> {
   return totalCount;
 }
 
+export interface Conflict {
+  copy: ConflictCopy;
+  /** Null when the record is deleted. */
+  current: FieldValues | null;
+}
+
+export async function readConflict(
+  handle: SqlHandle,
+  copyId: string,
+): Promise<Conflict | null> {
+  const copy = await readRecord(handle, "conflictCopy", copyId);
+  return (
+    copy && {
+      copy,
+      current: await readRecord(handle, copy.losingRecord.type, copy.recordId),
+    }
+  );
+}
+
 /** Writes the copy's `fields` into the record, or revives a deleted record whole, and removes the copy. */
 export function restoreConflictCopy(
   database: Database,
@@ -103,13 +135,13 @@ export function restoreConflictCopy(
   fields: ComparedField[],
 ): Promise<void> {
   return writeRecords(database, async writer => {
-    const copy = await readRecord(writer.handle, "conflictCopy", copyId);
-    if (!copy) {
+    const conflict = await readConflict(writer.handle, copyId);
+    if (!conflict) {
       throw new RecordNotFoundError("conflictCopy", copyId);
     }
-    const { type, id, data } = copy.losingRecord;
+    const { type, id, data } = conflict.copy.losingRecord;
     type Data = RecordData<UserRecordType>;
-    if (await readRecord(writer.handle, type, id)) {
+    if (conflict.current) {
       await writer.update(
         type,
         [id],
@@ -120,6 +152,36 @@ export function restoreConflictCopy(
     }
     await writer.delete("conflictCopy", [copyId]);
   });
+}
+
+export interface MoveTarget {
+  id: string;
+  name: string;
+  projectName?: string;
+}
+
+/** The projects, or the items of live projects, whose name contains `text`. */
+export function listMoveTargets(
+  handle: SqlHandle,
+  parentType: "project" | "item",
+  { text, limit }: { text: string; limit: number },
+): Promise<MoveTarget[]> {
+  const containsText = (column: SQLiteColumn): SQL =>
+    sql`instr(lower(${column}), lower(${text})) > 0`;
+  return parentType === "project"
+    ? handle
+        .select({ id: projects.id, name: projects.name })
+        .from(projects)
+        .where(containsText(projects.name))
+        .orderBy(projects.name)
+        .limit(limit)
+    : handle
+        .select({ id: items.id, name: items.title, projectName: projects.name })
+        .from(items)
+        .innerJoin(projects, eq(projects.id, items.projectId))
+        .where(containsText(items.title))
+        .orderBy(desc(items.updatedAt))
+        .limit(limit);
 }
 
 /** `parentId` is a project for an item or a release, and an item otherwise. */

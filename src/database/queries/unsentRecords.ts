@@ -1,0 +1,45 @@
+import { and, eq } from "drizzle-orm";
+import {
+  getRecordLabel,
+  USER_RECORD_TYPES,
+  type FieldValues,
+  type UserRecordType,
+} from "../../domain/recoveredEdits";
+import type { SqlHandle } from "../database";
+import { getRecordTable } from "../recordTables";
+import { isUnsynced } from "../schema/recordColumns";
+
+export interface UnsentRecord {
+  type: UserRecordType;
+  id: string;
+  label: string;
+}
+
+/** Some of the user's own records that the server does not have. */
+export async function listUnsentRecords(
+  handle: SqlHandle,
+  { isFailedOnly, limit }: { isFailedOnly: boolean; limit: number },
+): Promise<UnsentRecord[]> {
+  const records: UnsentRecord[] = [];
+  for (const type of USER_RECORD_TYPES) {
+    const table = getRecordTable(type);
+    const rows = await handle
+      .select()
+      .from(table)
+      .where(
+        and(
+          isUnsynced(table),
+          isFailedOnly ? eq(table.syncState, "failed") : undefined,
+        ),
+      )
+      .limit(limit - records.length);
+    for (const row of rows) {
+      records.push({
+        type,
+        id: String(row.id),
+        label: getRecordLabel(type, row as FieldValues),
+      });
+    }
+  }
+  return records;
+}

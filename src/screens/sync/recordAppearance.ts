@@ -1,0 +1,20 @@
+import type { IconName } from "../../components/Icon";
+import type { UserRecordType } from "../../domain/recoveredEdits";
+
+export const RECORD_ICONS: Record<UserRecordType, IconName> = {
+  project: "layer-group",
+  item: "list-check",
+  release: "rocket",
+  comment: "comment",
+  attachment: "paperclip",
+};
+
+const MAX_LABEL_LENGTH = 80;
+
+/** A comment's label is its whole text. */
+export function shortenLabel(label: string): string {
+  const characters = [...label.replace(/\s+/g, " ")];
+  return characters.length > MAX_LABEL_LENGTH
+    ? `${characters.slice(0, MAX_LABEL_LENGTH).join("")}…`
+    : characters.join("");
+}
