@@ -1,24 +1,13 @@
-import { z } from "zod";
 import type { Keychain } from "../platform/services";
 
 const SECRET_NAME = "storeCredentials";
 
-/** What identifies a team key. Each error message is the name of its field. */
-export const storeIdentitySchema = z.object({
-  issuerId: z.string().trim().toLowerCase().pipe(z.guid("issuerId")),
-  keyId: z
-    .string()
-    .trim()
-    .toUpperCase()
-    .regex(/^[A-Z0-9]{8,20}$/, "keyId"),
+export interface StoreIdentity {
+  issuerId: string;
+  keyId: string;
   /** Empty when the user has not given one; only sales need it. */
-  vendorNumber: z
-    .string()
-    .trim()
-    .regex(/^\d{0,12}$/, "vendorNumber"),
-});
-
-export type StoreIdentity = z.infer<typeof storeIdentitySchema>;
+  vendorNumber: string;
+}
 
 export interface StoreCredentials extends StoreIdentity {
   privateKeyPem: string;

@@ -1,7 +1,6 @@
 import type { Database } from "../database/database";
-import { deleteStoreData } from "../database/deleteStoreData";
-import { readRecord } from "../database/readRecords";
-import { projects } from "../database/schema/tracker";
+import { readProjects } from "../database/queries/projectSummaries";
+import { updateProject } from "../database/updateProject";
 import { writeRecords } from "../database/writeRecords";
 import { buildProjectData } from "../domain/projects";
 import type { Project } from "../domain/records";
@@ -45,23 +44,16 @@ function getLinkFields(
   return { storeAppId: app.id, sku: app.sku, bundleId: app.bundleId };
 }
 
-/** Drops the data of the app that the project was linked to. An icon that the user chose stays. */
-export async function linkProject(
+/** An icon that the user chose stays. */
+async function linkProject(
   { database, files }: LinkContext,
-  projectId: string,
+  project: Project,
   app: ListedApp,
 ): Promise<void> {
-  const project = await readRecord(database.reader, "project", projectId);
-  const icon = project?.iconAssetId ? null : await importIcon(files, app);
-  await writeRecords(database, async writer => {
-    if (project?.storeAppId !== app.id) {
-      await deleteStoreData(writer, projectId);
-    }
-    await writer.update("project", [projectId], {
-      ...getLinkFields(app),
-      ...icon,
-    });
-  });
+  const icon = project.iconAssetId ? null : await importIcon(files, app);
+  await writeRecords(database, writer =>
+    updateProject(writer, project.id, { ...getLinkFields(app), ...icon }),
+  );
 }
 
 /** The project that is linked to `app`, or else an unlinked one with its bundle id or name. */
@@ -86,12 +78,9 @@ export async function addProjectsForApps(
   const { database, files } = context;
   const projectIds: string[] = [];
   for (const app of apps) {
-    const project = findProjectForApp(
-      await database.reader.select().from(projects),
-      app,
-    );
+    const project = findProjectForApp(await readProjects(database.reader), app);
     if (project) {
-      await linkProject(context, project.id, app);
+      await linkProject(context, project, app);
       projectIds.push(project.id);
     } else {
       const fields = {

@@ -4,7 +4,7 @@ import {
   saveCredentials,
   type StoreCredentials,
 } from "../appStore/credentials";
-import { addProjectsForApps, linkProject } from "../appStore/projectLinks";
+import { addProjectsForApps } from "../appStore/projectLinks";
 import type { RefreshScope } from "../appStore/refresh";
 import { deleteReply, sendReply } from "../appStore/replies";
 import type { StoreApi } from "../appStore/storeApi";
@@ -32,7 +32,6 @@ export interface StoreActions {
   /** Tests the saved key by listing the apps again. */
   reloadApps(): Promise<void>;
   addProjects(apps: ListedApp[]): Promise<string[]>;
-  linkProject(projectId: string, app: ListedApp): Promise<void>;
   /** Reports failures in the state instead of rejecting, and does nothing without a key. */
   refresh(scope?: RefreshScope): Promise<void>;
   /** `id` is the review record's `id`, not its `reviewId`. */
@@ -86,11 +85,13 @@ export function createStoreController(
     state,
 
     async restoreConnection() {
+      // The keychain refuses reads while the phone is locked; the next foreground tries again.
+      const credentials = session
+        ? null
+        : await loadCredentials(keychain).catch(() => null);
       if (session) {
         return;
       }
-      // The keychain refuses reads while the phone is locked; the next foreground tries again.
-      const credentials = await loadCredentials(keychain).catch(() => null);
       if (credentials) {
         activateSession(createSession(credentials));
       } else {
@@ -124,8 +125,6 @@ export function createStoreController(
     reloadApps: async () =>
       state.setState({ apps: await listAppsWithIcons(getApi(), files) }),
     addProjects: apps => addProjectsForApps({ database, files }, apps),
-    linkProject: (projectId, app) =>
-      linkProject({ database, files }, projectId, app),
     refresh: async (scope = {}) =>
       session?.refresh(scope, { isDueOnly: false }),
     refreshDueTargets: async () => session?.refresh({}, { isDueOnly: true }),

@@ -1,4 +1,6 @@
 import { eq } from "drizzle-orm";
+import type { RecordData } from "../domain/records";
+import { readRecord } from "./readRecords";
 import {
   analyticsDays,
   betaFeedback,
@@ -16,11 +18,8 @@ const PROJECT_STORE_TABLES = [
   ["versionState", versionStates],
 ] as const;
 
-/**
- * Call it in the transaction that changes a project's `storeAppId`. Sales stay:
- * they belong to the account, and the project finds its rows by `sku`.
- */
-export async function deleteStoreData(
+/** Sales stay: they belong to the account, and a project finds its rows by `sku`. */
+async function deleteStoreData(
   writer: RecordWriter,
   projectId: string,
 ): Promise<void> {
@@ -34,4 +33,20 @@ export async function deleteStoreData(
       rows.map(row => row.id),
     );
   }
+}
+
+/** A change of `storeAppId` also deletes what was imported for the previous app. */
+export async function updateProject(
+  writer: RecordWriter,
+  projectId: string,
+  changes: Partial<RecordData<"project">>,
+): Promise<void> {
+  const project = await readRecord(writer.handle, "project", projectId);
+  if (
+    changes.storeAppId !== undefined &&
+    changes.storeAppId !== project?.storeAppId
+  ) {
+    await deleteStoreData(writer, projectId);
+  }
+  await writer.update("project", [projectId], changes);
 }
