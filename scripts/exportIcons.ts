@@ -5,6 +5,18 @@ import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { dirname } from "node:path";
 import UPNG from "upng-js";
 
+declare module "upng-js" {
+  // The published types leave out the last parameter.
+  function encode(
+    frames: ArrayBuffer[],
+    width: number,
+    height: number,
+    colorCount: number,
+    delays: number[],
+    forbidsPalette: boolean,
+  ): ArrayBuffer;
+}
+
 const IOS_CATALOG = "ios/Fixfinch/Images.xcassets";
 const ANDROID_RESOURCES = "android/app/src/main/res";
 const ANDROID_DENSITIES = {

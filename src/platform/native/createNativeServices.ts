@@ -11,17 +11,19 @@ import { keychain } from "./keychain";
 import { pickers } from "./pickers";
 import { shareSheet } from "./shareSheet";
 import { openSqlConnections } from "./sqlite";
-import { system } from "./system";
+import { createSystem } from "./system";
 import { transfer } from "./transfer";
 import { views } from "./views";
 
 export function createNativeServices(): Services {
   // The default probe requests a Google address, and the app contacts no third party.
   NetInfo.configure({ reachabilityShouldRun: () => false });
+const storage = createMMKV();
+const clock = { now: () => Date.now() };
 
   return {
     openSqlConnections,
-    storage: createMMKV(),
+    storage,
     keychain,
     files,
     transfer,
@@ -38,14 +40,14 @@ export function createNativeServices(): Services {
           listener(state.isConnected !== false),
         ),
     },
-    clock: { now: () => Date.now() },
+    clock,
     locale: {
       getLanguageTags: () => getLocales().map(locale => locale.languageTag),
     },
     base64: { encode: fromByteArray, decode: toByteArray },
     fetch,
     createWebSocket: url => new WebSocket(url),
-    system,
+system: createSystem({ files, storage, clock }),
     views,
     build: {
       appVersion: version,

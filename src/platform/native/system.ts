@@ -1,12 +1,16 @@
 import { AppState, Linking } from "react-native";
 import type { SystemIntegration } from "../system";
 import FixfinchSystem from "./specs/NativeFixfinchSystem";
+import { redrawAndroidWidgets } from "./widgets/androidWidgets";
+import type { WidgetServices } from "./widgets/renderWidget";
 
-export const system: SystemIntegration = {
+export function createSystem(widgetServices: WidgetServices): SystemIntegration {
+ return {
   openAppSettings: () => Linking.openSettings(),
 
   async publishSnapshot(snapshot) {
     await FixfinchSystem.writeSnapshot(JSON.stringify(snapshot));
+await redrawAndroidWidgets(widgetServices);
   },
 
   searchIndex: {
@@ -33,3 +37,4 @@ export const system: SystemIntegration = {
     return () => subscription.remove();
   },
 };
+}

@@ -1,0 +1,126 @@
+// The library calls these components as plain functions: no hooks, fragments or null results.
+import type { ReactElement } from "react";
+import { FlexWidget, TextWidget, type HexColor } from "react-native-android-widget";
+import { SPACING, TYPOGRAPHY, type ColorName } from "../../../theme/tokens";
+import type { WidgetContent, WidgetHeadline, WidgetRow } from "../../systemSnapshot";
+
+export type WidgetColors = Record<ColorName, HexColor>;
+
+/** In dp. */
+export const ROW_HEIGHT = 42;
+export const SUMMARY_TEXT_HEIGHT = 112;
+const MIN_CHART_HEIGHT = 6;
+const MIN_BAR_HEIGHT = 2;
+
+interface WidgetTextProps {
+  text: string;
+  variant: keyof typeof TYPOGRAPHY;
+  color: HexColor;
+}
+
+function WidgetText({ text, variant, color }: WidgetTextProps): ReactElement {
+  const { fontSize, fontFamily, lineHeight } = TYPOGRAPHY[variant];
+  return (
+    <FlexWidget style={{ height: lineHeight, justifyContent: "center" }}>
+      <TextWidget
+        text={text}
+        maxLines={1}
+        truncate="END"
+        // The widget is a bitmap of a fixed size.
+        allowFontScaling={false}
+        style={{ fontSize, fontFamily, color }}
+      />
+    </FlexWidget>
+  );
+}
+
+interface ChartProps {
+  content: WidgetContent;
+  colors: WidgetColors;
+  width: number;
+  height: number;
+}
+
+function Chart({ content, colors, width, height }: ChartProps): ReactElement {
+  const tint = colors[content.tint];
+  if (content.progress !== null) {
+    const barStyle = { height: MIN_CHART_HEIGHT, borderRadius: MIN_CHART_HEIGHT / 2 };
+    return (
+      <FlexWidget style={{ ...barStyle, width, backgroundColor: colors.border }}>
+        <FlexWidget style={{ ...barStyle, width: Math.round(width * content.progress), backgroundColor: tint }} />
+      </FlexWidget>
+    );
+  }
+  return (
+    <FlexWidget style={{ width, height, flexDirection: "row", alignItems: "flex-end", flexGap: 3 }}>
+      {content.bars.map((fraction, index) => (
+        <FlexWidget
+          key={index}
+          style={{
+            flex: 1,
+            height: Math.max(MIN_BAR_HEIGHT, Math.round(height * (fraction ?? 0))),
+            borderRadius: 2,
+            backgroundColor: fraction === null ? colors.border : tint,
+          }}
+        />
+      ))}
+    </FlexWidget>
+  );
+}
+
+interface SummaryProps extends ChartProps {
+  projectName: string;
+  headline: WidgetHeadline;
+}
+
+export function Summary({ projectName, headline, ...chartProps }: SummaryProps): ReactElement {
+  const { content, colors, width, height } = chartProps;
+  const chartHeight = height - SUMMARY_TEXT_HEIGHT;
+  return (
+    <FlexWidget style={{ width, height, justifyContent: "space-between" }}>
+      <FlexWidget style={{ flexGap: SPACING.xs }}>
+        <WidgetText text={projectName} variant="labelMedium" color={colors.text} />
+        <FlexWidget style={{ flexDirection: "row", flexGap: SPACING.sm }}>
+          <FlexWidget
+            style={{ width: 3, height: "match_parent", borderRadius: 2, backgroundColor: colors[content.tint] }}
+          />
+          <FlexWidget>
+            <WidgetText text={content.title} variant="caption" color={colors.textMuted} />
+            <WidgetText text={headline.value} variant="display" color={colors.text} />
+            <WidgetText text={headline.caption} variant="caption" color={colors.textMuted} />
+          </FlexWidget>
+        </FlexWidget>
+      </FlexWidget>
+      <FlexWidget style={{ flexGap: SPACING.xs }}>
+        {chartHeight >= MIN_CHART_HEIGHT && <Chart {...chartProps} height={chartHeight} />}
+        {headline.footnote !== "" && (
+          <WidgetText text={headline.footnote} variant="caption" color={colors.textMuted} />
+        )}
+      </FlexWidget>
+    </FlexWidget>
+  );
+}
+
+interface RowListProps {
+  rows: WidgetRow[];
+  colors: WidgetColors;
+  width: number;
+}
+
+export function RowList({ rows, colors, width }: RowListProps): ReactElement {
+  return (
+    <FlexWidget style={{ width, flexGap: 1, flexGapColor: colors.border }}>
+      {rows.map((row, index) => (
+        <FlexWidget
+          key={index}
+          clickAction="OPEN_URI"
+          clickActionData={{ uri: row.url }}
+          accessibilityLabel={`${row.title}, ${row.detail}`}
+          style={{ width, height: ROW_HEIGHT - 1, justifyContent: "center" }}>
+          <WidgetText text={row.title} variant="labelMedium" color={colors.text} />
+          <WidgetText text={row.detail} variant="caption" color={colors.textMuted} />
+        </FlexWidget>
+      ))}
+    </FlexWidget>
+  );
+}
