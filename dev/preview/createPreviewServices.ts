@@ -3,7 +3,7 @@ import type { Connectivity, Services } from "../../src/platform/services";
 import { base64 } from "../standIns/base64";
 import { createFetchTransfer } from "../standIns/fetchTransfer";
 import { createStorageKeychain } from "../standIns/memoryStorage";
-import { createFakeSystem } from "../system/createFakeSystem";
+import { createPreviewSystem } from "../system/createPreviewSystem";
 import {
   createBrowserFiles,
   createBrowserPickers,
@@ -58,7 +58,7 @@ export async function createPreviewServices(
     base64,
     fetch: fetchResource,
     createWebSocket: url => new WebSocket(url),
-    system: createFakeSystem(),
+    system: await createPreviewSystem(files, parameters),
     views: { Gradient, DatePicker },
     build: {
       appVersion: version,

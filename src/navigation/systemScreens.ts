@@ -1,3 +1,17 @@
-import type { ScreenDefinitions } from "./screenDefinitions";
+import { ShareScreen } from "../screens/share/ShareScreen";
+import type { QueueEntry } from "../system/queueEntries";
+import { EDITOR_OPTIONS, type ScreenDefinitions } from "./screenDefinitions";
+import { SystemAwareTabs } from "./SystemAwareTabs";
 
-export const systemScreens: ScreenDefinitions = {};
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Share: { entry: QueueEntry };
+    }
+  }
+}
+
+export const systemScreens: ScreenDefinitions = {
+  Tabs: { component: SystemAwareTabs },
+  Share: { component: ShareScreen, options: EDITOR_OPTIONS },
+};

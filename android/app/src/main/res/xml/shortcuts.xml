@@ -31,13 +31,6 @@
         </intent>
     </capability>
 
-    <capability android:name="actions.intent.GET_THING">
-        <intent android:action="android.intent.action.VIEW">
-            <url-template android:value="fixfinch://search{?query}" />
-            <parameter android:name="thing.name" android:key="query" />
-        </intent>
-    </capability>
-
     <capability android:name="actions.intent.OPEN_APP_FEATURE">
         <intent
             android:action="android.intent.action.VIEW"

@@ -1,0 +1,59 @@
+import type { i18n as I18n } from "i18next";
+import type { Database } from "../database/database";
+import type { Formatters } from "../i18n/formatters";
+import type { Services } from "../platform/services";
+import { createCoalescedTask } from "./coalescedTask";
+import { readSnapshot, SNAPSHOT_RECORD_TYPES } from "./readSnapshot";
+import { SearchIndexer } from "./searchIndexer";
+
+/** Lets the screens read first, and merges the commits of a sync or an import. */
+const PUBLISH_DELAY_MS = 2000;
+
+export interface ChangePublisher {
+  /** Publishes waiting changes at once. Call it before the app is suspended. */
+  flush(): void;
+  /** Words the snapshot again, for a new day or time zone. */
+  refreshSnapshot(): void;
+  stop(): void;
+}
+
+/** Keeps the snapshot and the search index in step with the database, including when it is erased. */
+export function publishChanges(
+  database: Database,
+  { system, storage }: Pick<Services, "system" | "storage">,
+  i18n: I18n,
+  getFormatters: () => Formatters,
+): ChangePublisher {
+  const indexer = new SearchIndexer(database, system.searchIndex, storage, i18n);
+  let publishedJson: string | undefined;
+
+  async function publishSnapshot(): Promise<void> {
+    const snapshot = await readSnapshot(database, i18n.t, getFormatters());
+    const json = JSON.stringify(snapshot);
+    if (json !== publishedJson) {
+      await system.publishSnapshot(snapshot);
+      publishedJson = json;
+    }
+  }
+
+  const snapshotTask = createCoalescedTask(publishSnapshot, PUBLISH_DELAY_MS);
+  const indexTask = createCoalescedTask(() => indexer.updateIndex(), PUBLISH_DELAY_MS);
+  const tasks = [snapshotTask, indexTask];
+  tasks.forEach(task => task.schedule());
+
+  const unsubscribe = database.subscribe(commit => {
+    indexer.recordCommit(commit);
+    if (SNAPSHOT_RECORD_TYPES.some(type => commit.changedIds.has(type))) {
+      tasks.forEach(task => task.schedule());
+    }
+  });
+
+  return {
+    flush: () => tasks.forEach(task => task.flush()),
+    refreshSnapshot: snapshotTask.schedule,
+    stop() {
+      unsubscribe();
+      tasks.forEach(task => task.cancel());
+    },
+  };
+}
