@@ -25,7 +25,7 @@ export interface SnapshotItem {
   title: string;
 }
 
-/** Sentences for a voice assistant. They name dates, so that they stay true. */
+/** Sentences for a voice assistant. */
 export interface SnapshotAnswers {
   downloads: string;
   rating: string;

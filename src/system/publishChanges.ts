@@ -1,9 +1,8 @@
 import type { i18n as I18n } from "i18next";
 import type { Database } from "../database/database";
-import type { Formatters } from "../i18n/formatters";
 import type { Services } from "../platform/services";
 import { createCoalescedTask } from "./coalescedTask";
-import { readSnapshot, SNAPSHOT_RECORD_TYPES } from "./readSnapshot";
+import { readSnapshot, SNAPSHOT_RECORD_TYPES, type SnapshotContext } from "./readSnapshot";
 import { SearchIndexer } from "./searchIndexer";
 
 /** Lets the screens read first, and merges the commits of a sync or an import. */
@@ -12,7 +11,7 @@ const PUBLISH_DELAY_MS = 2000;
 export interface ChangePublisher {
   /** Publishes waiting changes at once. Call it before the app is suspended. */
   flush(): void;
-  /** Words the snapshot again, for a new day or time zone. */
+  /** Words the snapshot again, for a new day, time zone or store refresh. */
   refreshSnapshot(): void;
   stop(): void;
 }
@@ -22,13 +21,13 @@ export function publishChanges(
   database: Database,
   { system, storage }: Pick<Services, "system" | "storage">,
   i18n: I18n,
-  getFormatters: () => Formatters,
+  getSnapshotContext: () => SnapshotContext,
 ): ChangePublisher {
   const indexer = new SearchIndexer(database, system.searchIndex, storage, i18n);
   let publishedJson: string | undefined;
 
   async function publishSnapshot(): Promise<void> {
-    const snapshot = await readSnapshot(database, i18n.t, getFormatters());
+    const snapshot = await readSnapshot(database.reader, getSnapshotContext());
     const json = JSON.stringify(snapshot);
     if (json !== publishedJson) {
       await system.publishSnapshot(snapshot);
