@@ -6,7 +6,10 @@ import { createFakeStore } from "../fakeStore";
 import { loadSampleData } from "../sampleData/loadSampleData";
 
 const nativeServices = createNativeServices();
-const fakeStore = createFakeStore({ clock: nativeServices.clock, fallbackFetch: nativeServices.fetch });
+const fakeStore = createFakeStore({
+  clock: nativeServices.clock,
+  fallbackFetch: nativeServices.fetch,
+});
 const services = { ...nativeServices, fetch: fakeStore.fetch };
 const sampleDataLoaded = loadSampleData(services);
 

@@ -1,7 +1,11 @@
 import { strToU8 } from "fflate";
 import { v4 as createUuid } from "uuid";
 import type { FileSystem } from "../../src/platform/files";
-import { getEntryPath, getImagePath, type QueueFile } from "../../src/system/queueEntries";
+import {
+  getEntryPath,
+  getImagePath,
+  type QueueFile,
+} from "../../src/system/queueEntries";
 
 /** Writes a queue entry with one PNG for each of `imageContents`, as native code does. Returns its id. */
 export async function addQueueEntry(

@@ -4,7 +4,9 @@ import { createFakeSystem, type FakeSystem } from "./createFakeSystem";
 
 declare global {
   /** The system's side of the preview, for the browser's console and for tests. */
-  var fakeSystem: FakeSystem & { shareImages(imageCount: number): Promise<void> };
+  var fakeSystem: FakeSystem & {
+    shareImages(imageCount: number): Promise<void>;
+  };
 }
 
 async function drawScreenshot(index: number): Promise<Uint8Array> {
@@ -23,10 +25,15 @@ async function drawScreenshot(index: number): Promise<Uint8Array> {
 }
 
 /** `?share=2` launches the app with two shared screenshots, and `?link=fixfinch://…` on a deep link. */
-export async function createPreviewSystem(files: FileSystem, parameters: URLSearchParams): Promise<FakeSystem> {
+export async function createPreviewSystem(
+  files: FileSystem,
+  parameters: URLSearchParams,
+): Promise<FakeSystem> {
   const system = createFakeSystem();
   async function shareImages(imageCount: number): Promise<void> {
-    const images = Array.from({ length: imageCount }, (_value, index) => drawScreenshot(index));
+    const images = Array.from({ length: imageCount }, (_value, index) =>
+      drawScreenshot(index),
+    );
     await addQueueEntry(files, {}, await Promise.all(images));
     system.notifyQueueListeners();
   }

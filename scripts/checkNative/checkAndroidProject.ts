@@ -14,7 +14,9 @@ const PACKAGE_NAME = "app.fixfinch";
 const LIBRARY_RESOURCES = ["layout/rn_widget"];
 
 function getPackageOfDirectory(path: string): string {
-  return dirname(path).replace(`${ANDROID_MAIN}/java/`, "").replaceAll("/", ".");
+  return dirname(path)
+    .replace(`${ANDROID_MAIN}/java/`, "")
+    .replaceAll("/", ".");
 }
 
 function checkClasses(xml: string): string[] {
@@ -25,10 +27,14 @@ function checkClasses(xml: string): string[] {
     ),
   );
   const referencedClasses = [
-    ...findCaptures(xml, /android:name="(\.[\w.]+)"/g).map(name => PACKAGE_NAME + name),
+    ...findCaptures(xml, /android:name="(\.[\w.]+)"/g).map(
+      name => PACKAGE_NAME + name,
+    ),
     ...findCaptures(xml, /android:(?:targetClass|configure)="([\w.]+)"/g),
   ];
-  const components = declaredClasses.filter(name => /(Activity|Widget)$/.test(name));
+  const components = declaredClasses.filter(name =>
+    /(Activity|Widget)$/.test(name),
+  );
   return [
     ...kotlinFiles.flatMap(path =>
       reportMissing(
@@ -44,19 +50,28 @@ function checkClasses(xml: string): string[] {
 
 function checkResources(xml: string): string[] {
   const fileResources = listNativeFiles(/\/res\/(?!values)/).map(
-    path => `${basename(dirname(path)).split("-")[0]}/${basename(path).split(".")[0]}`,
+    path =>
+      `${basename(dirname(path)).split("-")[0]}/${
+        basename(path).split(".")[0]
+      }`,
   );
   const valueResources = [
-    ...readNativeText(/\/res\/values\//).matchAll(/<(string|color|style) name="(\w+)"/g),
+    ...readNativeText(/\/res\/values\//).matchAll(
+      /<(string|color|style) name="(\w+)"/g,
+    ),
   ].map(([, type, name]) => `${type}/${name}`);
   const references = [
     // The template's text field background refers only to AppCompat's drawables.
     ...findCaptures(xml, /[">]@(\w+\/(?!abc_)\w+)/g),
-    ...findCaptures(readNativeText(/\.kt$/), /(?<![.\w])R\.(\w+\.\w+)/g).map(name =>
-      name.replace(".", "/"),
+    ...findCaptures(readNativeText(/\.kt$/), /(?<![.\w])R\.(\w+\.\w+)/g).map(
+      name => name.replace(".", "/"),
     ),
   ];
-  return reportMissing("res/", references, [...fileResources, ...valueResources, ...LIBRARY_RESOURCES]);
+  return reportMissing("res/", references, [
+    ...fileResources,
+    ...valueResources,
+    ...LIBRARY_RESOURCES,
+  ]);
 }
 
 export function checkAndroidProject(): string[] {

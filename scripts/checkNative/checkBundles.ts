@@ -1,5 +1,10 @@
 import { relative } from "node:path";
-import { OUTPUT_DIRECTORY, REACT_NATIVE_CLI, readText, runCommand } from "./projectFiles";
+import {
+  OUTPUT_DIRECTORY,
+  REACT_NATIVE_CLI,
+  readText,
+  runCommand,
+} from "./projectFiles";
 
 const HERMES_HOST = process.platform === "darwin" ? "osx-bin" : "linux64-bin";
 const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_HOST}/hermesc`;
@@ -18,9 +23,18 @@ export function checkReleaseBundle(platform: "ios" | "android"): string[] {
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
-  runCommand(HERMES_COMPILER, ["-emit-binary", "-O", "-w", "-out", `${bundlePath}.hbc`, bundlePath]);
+  runCommand(HERMES_COMPILER, [
+    "-emit-binary",
+    "-O",
+    "-w",
+    "-out",
+    `${bundlePath}.hbc`,
+    bundlePath,
+  ]);
 
-  const sourceMap: { sources: string[] } = JSON.parse(readText(`${bundlePath}.map`));
+  const sourceMap: { sources: string[] } = JSON.parse(
+    readText(`${bundlePath}.map`),
+  );
   return sourceMap.sources
     .map(source => relative(".", source))
     .filter(path => /^(dev|test|e2e|bench)\//.test(path))

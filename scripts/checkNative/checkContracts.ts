@@ -2,9 +2,15 @@
 import { basename } from "node:path";
 import { name as componentName } from "../../app.json";
 import { version } from "../../package.json";
-import { SNAPSHOT_VERSION, WIDGET_TINTS } from "../../src/platform/systemSnapshot";
+import {
+  SNAPSHOT_VERSION,
+  WIDGET_TINTS,
+} from "../../src/platform/systemSnapshot";
 import { LINK_SCHEME, parseLink } from "../../src/system/links";
-import { queueFileSchema, queueImageSchema } from "../../src/system/queueEntries";
+import {
+  queueFileSchema,
+  queueImageSchema,
+} from "../../src/system/queueEntries";
 import {
   findCaptures,
   listNativeFiles,
@@ -17,28 +23,48 @@ import {
 
 /** The field names of each top-level TypeScript interface or Swift struct. */
 function readFieldsByType(path: string): Record<string, string[]> {
-  const declarations = readText(path).matchAll(/^(?:export interface|struct) (\w+)[^{]*\{$(.*?)^\}/gms);
+  const declarations = readText(path).matchAll(
+    /^(?:export interface|struct) (\w+)[^{]*\{$(.*?)^\}/gms,
+  );
   return Object.fromEntries(
-    [...declarations].map(([, name, body = ""]) => [name, findCaptures(body, /^ {2}(?:let )?(\w+):/gm)]),
+    [...declarations].map(([, name, body = ""]) => [
+      name,
+      findCaptures(body, /^ {2}(?:let )?(\w+):/gm),
+    ]),
   );
 }
 
-function checkSwiftTypes(path: string, expectedTypes: Record<string, string[]>): string[] {
+function checkSwiftTypes(
+  path: string,
+  expectedTypes: Record<string, string[]>,
+): string[] {
   const swiftTypes = readFieldsByType(path);
   return Object.entries(expectedTypes).flatMap(([name, fields]) =>
-    reportDifferences(`${name} in ${basename(path)}`, fields, swiftTypes[name] ?? []),
+    reportDifferences(
+      `${name} in ${basename(path)}`,
+      fields,
+      swiftTypes[name] ?? [],
+    ),
   );
 }
 
 function checkSnapshot(): string[] {
   const types = readFieldsByType("src/platform/systemSnapshot.ts");
-  const { SystemSnapshot = [], SnapshotProject = [], SnapshotAnswers = [], SnapshotWidgets = [] } = types;
+  const {
+    SystemSnapshot = [],
+    SnapshotProject = [],
+    SnapshotAnswers = [],
+    SnapshotWidgets = [],
+  } = types;
   const androidKinds = readText("src/platform/native/widgets/renderWidget.tsx");
   return [
     ...checkSwiftTypes("ios/Shared/SystemSnapshot.swift", types),
     ...reportMissing(
       "systemSnapshot.ts",
-      findCaptures(readNativeText(/SystemSnapshot\.kt$/), /\.get\w+\("(\w+)"\)/g),
+      findCaptures(
+        readNativeText(/SystemSnapshot\.kt$/),
+        /\.get\w+\("(\w+)"\)/g,
+      ),
       [...SystemSnapshot, ...SnapshotProject],
     ),
     ...reportDifferences(
@@ -46,11 +72,18 @@ function checkSnapshot(): string[] {
       SnapshotAnswers,
       findCaptures(readNativeText(/AnswerActivity\.kt$/), /"(\w+)" to /g),
     ),
-    ...reportMissing("shortcuts.xml", SnapshotAnswers, findCaptures(readNativeText(/shortcuts\.xml$/), /shortcutId="(\w+)"/g)),
+    ...reportMissing(
+      "shortcuts.xml",
+      SnapshotAnswers,
+      findCaptures(readNativeText(/shortcuts\.xml$/), /shortcutId="(\w+)"/g),
+    ),
     ...reportDifferences(
       "FixfinchWidgets.swift",
       SnapshotWidgets,
-      findCaptures(readNativeText(/FixfinchWidgets\.swift$/), /contentPath: \\\.(\w+)/g),
+      findCaptures(
+        readNativeText(/FixfinchWidgets\.swift$/),
+        /contentPath: \\\.(\w+)/g,
+      ),
     ),
     ...reportDifferences(
       "SnapshotWidgets.kt",
@@ -59,8 +92,14 @@ function checkSnapshot(): string[] {
     ),
     ...reportMissing(
       "Colors.xcassets",
-      [...WIDGET_TINTS, ...findCaptures(readNativeText(/\.swift$/), /Color\("(\w+)"\)/g)],
-      findCaptures(listNativeFiles(/Colors\.xcassets/).join(), /(\w+)\.colorset/g),
+      [
+        ...WIDGET_TINTS,
+        ...findCaptures(readNativeText(/\.swift$/), /Color\("(\w+)"\)/g),
+      ],
+      findCaptures(
+        listNativeFiles(/Colors\.xcassets/).join(),
+        /(\w+)\.colorset/g,
+      ),
     ),
   ];
 }
@@ -72,7 +111,10 @@ function checkQueue(): string[] {
     .filter(([, field]) => !field.safeParse(undefined).success)
     .map(([name]) => name);
   return [
-    ...checkSwiftTypes("ios/Shared/SystemQueue.swift", { QueueEntry, QueueImage }),
+    ...checkSwiftTypes("ios/Shared/SystemQueue.swift", {
+      QueueEntry,
+      QueueImage,
+    }),
     ...reportDifferences(
       "SystemQueue.kt",
       [...requiredFields, ...QueueImage],
@@ -82,17 +124,28 @@ function checkQueue(): string[] {
 }
 
 function checkLinks(): string[] {
-  const urls = findCaptures(readNativeText(/(Info\.plist|shortcuts\.xml)$/), /[">]((?!http)\w+:\/\/[^"<]*)/g);
-  return urls.filter(url => !parseLink(url)).map(url => `The app cannot open ${url}`);
+  const urls = findCaptures(
+    readNativeText(/(Info\.plist|shortcuts\.xml)$/),
+    /[">]((?!http)\w+:\/\/[^"<]*)/g,
+  );
+  return urls
+    .filter(url => !parseLink(url))
+    .map(url => `The app cannot open ${url}`);
 }
 
 /** Text that each file must hold. */
 function checkDeclarations(): string[] {
-  const [bundleId] = findCaptures(readText(XCODE_PROJECT), /APP_BUNDLE_IDENTIFIER = (\S+);/g);
+  const [bundleId] = findCaptures(
+    readText(XCODE_PROJECT),
+    /APP_BUNDLE_IDENTIFIER = (\S+);/g,
+  );
   const declarations: [RegExp, string][] = [
     [/Fixfinch\/Info\.plist$/, `<string>${LINK_SCHEME}</string>`],
     [/AndroidManifest\.xml$/, `android:scheme="${LINK_SCHEME}"`],
-    [/Info\.plist$/, "<key>FixfinchAppGroup</key>\n\t<string>$(APP_GROUP_IDENTIFIER)</string>"],
+    [
+      /Info\.plist$/,
+      "<key>FixfinchAppGroup</key>\n\t<string>$(APP_GROUP_IDENTIFIER)</string>",
+    ],
     [/\.entitlements$/, "<string>$(APP_GROUP_IDENTIFIER)</string>"],
     [/SharedStorage\.swift$/, '"FixfinchAppGroup"'],
     [/\.pbxproj$/, 'APP_GROUP_IDENTIFIER = "group.$(APP_BUNDLE_IDENTIFIER)";'],
@@ -112,5 +165,10 @@ function checkDeclarations(): string[] {
 }
 
 export function checkContracts(): string[] {
-  return [...checkSnapshot(), ...checkQueue(), ...checkLinks(), ...checkDeclarations()];
+  return [
+    ...checkSnapshot(),
+    ...checkQueue(),
+    ...checkLinks(),
+    ...checkDeclarations(),
+  ];
 }

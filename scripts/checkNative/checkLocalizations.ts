@@ -22,12 +22,19 @@ function readCatalog(path: string): StringCatalog["strings"] {
 }
 
 function checkIosTexts(languages: string[]): string[] {
-  const [knownRegions = ""] = findCaptures(readText(XCODE_PROJECT), /knownRegions = \(([^)]*)/g);
+  const [knownRegions = ""] = findCaptures(
+    readText(XCODE_PROJECT),
+    /knownRegions = \(([^)]*)/g,
+  );
   const usedKeys = findCaptures(readNativeText(/\.swift$/), LOCALIZED_LITERAL)
     .map(text => text.replace(/\\\([^)]*\)/g, "%@"))
     .filter(key => key !== "%@");
   return [
-    ...reportMissing("knownRegions", languages, findCaptures(knownRegions, /([\w-]+)/g)),
+    ...reportMissing(
+      "knownRegions",
+      languages,
+      findCaptures(knownRegions, /([\w-]+)/g),
+    ),
     ...reportMissing(
       "Localizable.xcstrings",
       usedKeys,
@@ -35,20 +42,29 @@ function checkIosTexts(languages: string[]): string[] {
     ),
     ...listNativeFiles(/\.xcstrings$/).flatMap(path =>
       Object.entries(readCatalog(path)).flatMap(([key, { localizations }]) =>
-        reportDifferences(`${path}, "${key}",`, languages, Object.keys(localizations)),
+        reportDifferences(
+          `${path}, "${key}",`,
+          languages,
+          Object.keys(localizations),
+        ),
       ),
     ),
   ];
 }
 
 function getAndroidStringsPath(language: string): string {
-  const qualifier = language.replace(/-([A-Z]{2})$/, "-r$1").replace(/^(\w+)-(\w{4})$/, "b+$1+$2");
+  const qualifier = language
+    .replace(/-([A-Z]{2})$/, "-r$1")
+    .replace(/^(\w+)-(\w{4})$/, "b+$1+$2");
   const directory = language === "en" ? "values" : `values-${qualifier}`;
   return `${ANDROID_MAIN}/res/${directory}/strings.xml`;
 }
 
 function readAndroidStringNames(language: string): string[] {
-  return findCaptures(readText(getAndroidStringsPath(language)), /<string name="(\w+)">/g);
+  return findCaptures(
+    readText(getAndroidStringsPath(language)),
+    /<string name="(\w+)">/g,
+  );
 }
 
 /** Both projects declare the same languages, and have every text in each. */

@@ -7,19 +7,28 @@ function findErrorNode(node: Node): Node {
   return child ? findErrorNode(child) : node;
 }
 
-async function checkSources(grammar: string, pattern: RegExp): Promise<string[]> {
+async function checkSources(
+  grammar: string,
+  pattern: RegExp,
+): Promise<string[]> {
   const parser = new Parser().setLanguage(
-    await Language.load(`node_modules/tree-sitter-wasms/out/tree-sitter-${grammar}.wasm`),
+    await Language.load(
+      `node_modules/tree-sitter-wasms/out/tree-sitter-${grammar}.wasm`,
+    ),
   );
   return listNativeFiles(pattern).flatMap(path => {
     const root = parser.parse(readText(path))!.rootNode;
-    return root.hasError ? `${path}:${findErrorNode(root).startPosition.row + 1}: syntax error` : [];
+    return root.hasError
+      ? `${path}:${findErrorNode(root).startPosition.row + 1}: syntax error`
+      : [];
   });
 }
 
 function checkXml(path: string): string[] {
   const result = XMLValidator.validate(readText(path));
-  return result === true ? [] : [`${path}:${result.err.line}: ${result.err.msg}`];
+  return result === true
+    ? []
+    : [`${path}:${result.err.line}: ${result.err.msg}`];
 }
 
 function checkJson(path: string): string[] {
@@ -36,7 +45,9 @@ export async function checkSyntax(): Promise<string[]> {
   return [
     ...(await checkSources("swift", /\.swift$/)),
     ...(await checkSources("kotlin", /\.kt$/)),
-    ...listNativeFiles(/\.(xml|plist|entitlements|xcprivacy|xcscheme)$/).flatMap(checkXml),
+    ...listNativeFiles(
+      /\.(xml|plist|entitlements|xcprivacy|xcscheme)$/,
+    ).flatMap(checkXml),
     ...listNativeFiles(/\.(json|xcstrings)$/).flatMap(checkJson),
   ];
 }

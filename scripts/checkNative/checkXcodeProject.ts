@@ -1,7 +1,13 @@
 import { parse } from "@bacons/xcode/json";
 import { existsSync, readdirSync } from "node:fs";
 import { basename, join } from "node:path";
-import { findCaptures, listNativeFiles, readText, reportMissing, XCODE_PROJECT } from "./projectFiles";
+import {
+  findCaptures,
+  listNativeFiles,
+  readText,
+  reportMissing,
+  XCODE_PROJECT,
+} from "./projectFiles";
 
 /** The fields that this check reads, of any kind of object in project.pbxproj. */
 interface ProjectObject {
@@ -72,17 +78,25 @@ function listRequiredSharedFiles(target: Target): string[] {
 
 function checkTarget(target: Target): string[] {
   const directory = `ios/${target.name}/`;
-  const ownFiles = listNativeFiles(TARGET_FILES).filter(path => path.startsWith(directory));
+  const ownFiles = listNativeFiles(TARGET_FILES).filter(path =>
+    path.startsWith(directory),
+  );
   const sourcePaths = target.filePaths.filter(path => path.includes("/"));
   // CocoaPods copies the icon fonts into the app.
   const fontNames = [
     ...target.filePaths.map(path => basename(path)),
     ...(target.name === APP_TARGET
-      ? readdirSync("node_modules/@react-native-vector-icons/fontawesome6/fonts")
+      ? readdirSync(
+          "node_modules/@react-native-vector-icons/fontawesome6/fonts",
+        )
       : []),
   ];
   return [
-    ...reportMissing("The repository", sourcePaths, sourcePaths.filter(path => existsSync(path))),
+    ...reportMissing(
+      "The repository",
+      sourcePaths,
+      sourcePaths.filter(path => existsSync(path)),
+    ),
     ...reportMissing(
       `Target ${target.name}`,
       [...ownFiles, ...listRequiredSharedFiles(target)],

@@ -7,7 +7,10 @@ export const XCODE_PROJECT = "ios/Fixfinch.xcodeproj/project.pbxproj";
 export const REACT_NATIVE_CLI = "node_modules/react-native/cli.js";
 
 /** Returns the standard output, and throws with the command's messages when it fails. */
-export function runCommand(command: string, commandArguments: string[]): string {
+export function runCommand(
+  command: string,
+  commandArguments: string[],
+): string {
   return execFileSync(command, commandArguments, {
     encoding: "utf8",
     stdio: "pipe",
@@ -17,7 +20,13 @@ export function runCommand(command: string, commandArguments: string[]): string 
 
 /** The files of both native projects that Git does not ignore, which leaves out Pods and builds. */
 export function listNativeFiles(pattern: RegExp): string[] {
-  return runCommand("git", ["ls-files", "-co", "--exclude-standard", "android", "ios"])
+  return runCommand("git", [
+    "ls-files",
+    "-co",
+    "--exclude-standard",
+    "android",
+    "ios",
+  ])
     .split("\n")
     .filter(path => pattern.test(path) && existsSync(path));
 }

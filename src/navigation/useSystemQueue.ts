@@ -16,7 +16,9 @@ export function useSystemQueue(): void {
   const database = useDatabase();
   const navigation = useNavigation();
   const [enqueue] = useState(() => pLimit(1));
-  const isShareOpen = useNavigationState(state => state.routes.some(route => route.name === "Share"));
+  const isShareOpen = useNavigationState(state =>
+    state.routes.some(route => route.name === "Share"),
+  );
 
   useEffect(() => {
     // Applying the open entry now would override what the user is choosing.
@@ -31,7 +33,9 @@ export function useSystemQueue(): void {
       }
     }
     function startDrain(): void {
-      enqueue(drainQueue).catch(() => showToast({ message: t("system.share.queueFailed"), isError: true }));
+      enqueue(drainQueue).catch(() =>
+        showToast({ message: t("system.share.queueFailed"), isError: true }),
+      );
     }
 
     startDrain();

@@ -1,4 +1,9 @@
-import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from "react";
+import {
+  useEffect,
+  useEffectEvent,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { AppState } from "react-native";
 import { toCalendarDate } from "../domain/calendarDates";
@@ -21,16 +26,20 @@ export function SystemProvider({ children }: PropsWithChildren): ReactNode {
   }));
 
   useEffect(() => {
-    const publisher = publishChanges(database, services, i18n, () => getSnapshotContext());
+    const publisher = publishChanges(database, services, i18n, () =>
+      getSnapshotContext(),
+    );
     const appStateSubscription = AppState.addEventListener("change", state =>
       state === "active" ? publisher.refreshSnapshot() : publisher.flush(),
     );
     // A refresh that finds nothing new commits nothing, but makes the figures younger.
-    const unsubscribeFromStore = storeState.subscribe((state, previousState) => {
-      if (state.refreshStatuses !== previousState.refreshStatuses) {
-        publisher.refreshSnapshot();
-      }
-    });
+    const unsubscribeFromStore = storeState.subscribe(
+      (state, previousState) => {
+        if (state.refreshStatuses !== previousState.refreshStatuses) {
+          publisher.refreshSnapshot();
+        }
+      },
+    );
     return () => {
       appStateSubscription.remove();
       unsubscribeFromStore();

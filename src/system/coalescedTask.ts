@@ -9,7 +9,10 @@ export interface CoalescedTask {
 }
 
 /** Runs never overlap. A failed run is repeated by the next `schedule` or `flush`. */
-export function createCoalescedTask(runTask: () => Promise<void>, delayMs: number): CoalescedTask {
+export function createCoalescedTask(
+  runTask: () => Promise<void>,
+  delayMs: number,
+): CoalescedTask {
   const enqueue = pLimit(1);
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isDue = false;

@@ -29,11 +29,17 @@ export function buildRecordUrl(type: RecordLinkType, id: string): string {
   return `${LINK_SCHEME}://${type}/${id}`;
 }
 
-export function buildSectionUrl(projectId: string, section: ProjectSection): string {
+export function buildSectionUrl(
+  projectId: string,
+  section: ProjectSection,
+): string {
   return `${buildRecordUrl("project", projectId)}/${section}`;
 }
 
-function findMember<Member>(members: readonly Member[], text: string | undefined): Member | undefined {
+function findMember<Member>(
+  members: readonly Member[],
+  text: string | undefined,
+): Member | undefined {
   return members.find(member => member === text);
 }
 
@@ -66,7 +72,9 @@ function parseComposerLink(query: string): Link | undefined {
   );
 }
 
-function parseRecordLink([host, id = "", sectionName, ...rest]: string[]): Link | undefined {
+function parseRecordLink([host, id = "", sectionName, ...rest]: string[]):
+  | Link
+  | undefined {
   const target = findMember(RECORD_HOSTS, host);
   if (!target || !isUuid(id) || rest.length > 0) {
     return undefined;
@@ -75,12 +83,15 @@ function parseRecordLink([host, id = "", sectionName, ...rest]: string[]): Link 
     return { target, id };
   }
   const section = findMember(PROJECT_SECTIONS, sectionName);
-  return target === "project" && section ? { target: "projectSection", id, section } : undefined;
+  return target === "project" && section
+    ? { target: "projectSection", id, section }
+    : undefined;
 }
 
 /** Undefined when `url` is not a link that this version knows. */
 export function parseLink(url: string): Link | undefined {
-  const [, scheme, path = "", query = ""] = /^([^:]+):\/\/([^?#]*)\??([^#]*)/.exec(url) ?? [];
+  const [, scheme, path = "", query = ""] =
+    /^([^:]+):\/\/([^?#]*)\??([^#]*)/.exec(url) ?? [];
   if (scheme?.toLowerCase() !== LINK_SCHEME) {
     return undefined;
   }
@@ -89,5 +100,7 @@ export function parseLink(url: string): Link | undefined {
   if (route === "new") {
     return parseComposerLink(query);
   }
-  return route === "trends" || route === "search" ? { target: route } : parseRecordLink(segments);
+  return route === "trends" || route === "search"
+    ? { target: route }
+    : parseRecordLink(segments);
 }

@@ -2,7 +2,11 @@ import type { i18n as I18n } from "i18next";
 import type { Database } from "../database/database";
 import type { Services } from "../platform/services";
 import { createCoalescedTask } from "./coalescedTask";
-import { readSnapshot, SNAPSHOT_RECORD_TYPES, type SnapshotContext } from "./readSnapshot";
+import {
+  readSnapshot,
+  SNAPSHOT_RECORD_TYPES,
+  type SnapshotContext,
+} from "./readSnapshot";
 import { SearchIndexer } from "./searchIndexer";
 
 /** Lets the screens read first, and merges the commits of a sync or an import. */
@@ -23,7 +27,12 @@ export function publishChanges(
   i18n: I18n,
   getSnapshotContext: () => SnapshotContext,
 ): ChangePublisher {
-  const indexer = new SearchIndexer(database, system.searchIndex, storage, i18n);
+  const indexer = new SearchIndexer(
+    database,
+    system.searchIndex,
+    storage,
+    i18n,
+  );
   let publishedJson: string | undefined;
 
   async function publishSnapshot(): Promise<void> {
@@ -36,7 +45,10 @@ export function publishChanges(
   }
 
   const snapshotTask = createCoalescedTask(publishSnapshot, PUBLISH_DELAY_MS);
-  const indexTask = createCoalescedTask(() => indexer.updateIndex(), PUBLISH_DELAY_MS);
+  const indexTask = createCoalescedTask(
+    () => indexer.updateIndex(),
+    PUBLISH_DELAY_MS,
+  );
   const tasks = [snapshotTask, indexTask];
   tasks.forEach(task => task.schedule());
 

@@ -11,7 +11,10 @@ import { SHARED_DIRECTORY } from "../platform/system";
 const QUEUE_DIRECTORY = `${SHARED_DIRECTORY}/queue`;
 const ENTRY_EXTENSION = ".json";
 
-export const queueImageSchema = z.object({ fileName: z.string(), mimeType: z.string() });
+export const queueImageSchema = z.object({
+  fileName: z.string(),
+  mimeType: z.string(),
+});
 
 export const queueFileSchema = z.object({
   source: z.enum(["share", "voice"]),
@@ -45,23 +48,38 @@ export function getImagePath(entryId: string, index: number): string {
   return `${getImageDirectory(entryId)}/${index}.bin`;
 }
 
-async function readQueueEntry(files: FileSystem, id: string): Promise<QueueEntry> {
+async function readQueueEntry(
+  files: FileSystem,
+  id: string,
+): Promise<QueueEntry> {
   const json = strFromU8(await files.readBytes(getEntryPath(id)));
   const file = queueFileSchema.parse(JSON.parse(json));
-  const images = file.images.map((image, index) => ({ ...image, path: getImagePath(id, index) }));
+  const images = file.images.map((image, index) => ({
+    ...image,
+    path: getImagePath(id, index),
+  }));
   return { ...file, id, images };
 }
 
 /** Leaves an unreadable file where it is, so that it neither blocks the others nor is lost. */
-export async function readQueueEntries(files: FileSystem): Promise<QueueEntry[]> {
+export async function readQueueEntries(
+  files: FileSystem,
+): Promise<QueueEntry[]> {
   const entryIds = (await files.listFiles(QUEUE_DIRECTORY))
     .map(name => name.replace(ENTRY_EXTENSION, ""))
     .filter(isUuid);
-  const results = await Promise.allSettled(entryIds.map(id => readQueueEntry(files, id)));
-  return results.flatMap(result => (result.status === "fulfilled" ? result.value : []));
+  const results = await Promise.allSettled(
+    entryIds.map(id => readQueueEntry(files, id)),
+  );
+  return results.flatMap(result =>
+    result.status === "fulfilled" ? result.value : [],
+  );
 }
 
-export async function removeQueueEntry(files: FileSystem, entryId: string): Promise<void> {
+export async function removeQueueEntry(
+  files: FileSystem,
+  entryId: string,
+): Promise<void> {
   await files.remove(getEntryPath(entryId));
   await files.remove(getImageDirectory(entryId));
 }

@@ -9,7 +9,11 @@ import { buildRecordUrl } from "./links";
 
 export type IndexedType = "project" | "item";
 
-async function readProjectEntries(handle: SqlHandle, t: TFunction, ids: string[]): Promise<SearchEntry[]> {
+async function readProjectEntries(
+  handle: SqlHandle,
+  t: TFunction,
+  ids: string[],
+): Promise<SearchEntry[]> {
   const rows = await readRecords(handle, "project", ids);
   return rows.map(project => ({
     url: buildRecordUrl("project", project.id),
@@ -18,7 +22,11 @@ async function readProjectEntries(handle: SqlHandle, t: TFunction, ids: string[]
   }));
 }
 
-async function readItemEntries(handle: SqlHandle, t: TFunction, ids: string[]): Promise<SearchEntry[]> {
+async function readItemEntries(
+  handle: SqlHandle,
+  t: TFunction,
+  ids: string[],
+): Promise<SearchEntry[]> {
   const { id, kind, title, status, tags } = items;
   const rows = await handle
     .select({ id, kind, title, status, tags, projectName: projects.name })
@@ -46,7 +54,9 @@ export function readSearchEntries(
   type: IndexedType,
   ids: string[],
 ): Promise<SearchEntry[]> {
-  return type === "project" ? readProjectEntries(handle, t, ids) : readItemEntries(handle, t, ids);
+  return type === "project"
+    ? readProjectEntries(handle, t, ids)
+    : readItemEntries(handle, t, ids);
 }
 
 export async function readAllProjectIds(handle: SqlHandle): Promise<string[]> {
@@ -54,7 +64,13 @@ export async function readAllProjectIds(handle: SqlHandle): Promise<string[]> {
   return rows.map(row => row.id);
 }
 
-export async function readItemIdsOfProjects(handle: SqlHandle, projectIds: string[]): Promise<string[]> {
-  const rows = await handle.select({ id: items.id }).from(items).where(inList(items.projectId, projectIds));
+export async function readItemIdsOfProjects(
+  handle: SqlHandle,
+  projectIds: string[],
+): Promise<string[]> {
+  const rows = await handle
+    .select({ id: items.id })
+    .from(items)
+    .where(inList(items.projectId, projectIds));
   return rows.map(row => row.id);
 }

@@ -20,7 +20,10 @@ const CURRENT_MARKER_KEY = "system:searchIndex";
 
 /** Keeps the system's search index equal to the projects, bugs and features. */
 export class SearchIndexer {
-  private readonly changedIds = { project: new Set<string>(), item: new Set<string>() };
+  private readonly changedIds = {
+    project: new Set<string>(),
+    item: new Set<string>(),
+  };
   private readonly marker: string;
   private needsRebuild: boolean;
 
@@ -54,11 +57,15 @@ export class SearchIndexer {
     if (isRebuild) {
       await this.index.clearEntries();
     }
-    const indexedProjectIds = isRebuild ? await readAllProjectIds(reader) : projectIds;
+    const indexedProjectIds = isRebuild
+      ? await readAllProjectIds(reader)
+      : projectIds;
     // An item's entry holds its project's name.
     const childIds = await readItemIdsOfProjects(reader, indexedProjectIds);
     await this.indexRecords("project", indexedProjectIds);
-    await this.indexRecords("item", [...new Set([...changedItemIds, ...childIds])]);
+    await this.indexRecords("item", [
+      ...new Set([...changedItemIds, ...childIds]),
+    ]);
 
     this.needsRebuild = false;
     if (!this.hasChanges()) {
@@ -79,9 +86,16 @@ export class SearchIndexer {
   private async indexRecords(type: IndexedType, ids: string[]): Promise<void> {
     for (let offset = 0; offset < ids.length; offset += BATCH_SIZE) {
       const batchIds = ids.slice(offset, offset + BATCH_SIZE);
-      const entries = await readSearchEntries(this.database.reader, this.i18n.t, type, batchIds);
+      const entries = await readSearchEntries(
+        this.database.reader,
+        this.i18n.t,
+        type,
+        batchIds,
+      );
       const liveUrls = new Set(entries.map(entry => entry.url));
-      const removedUrls = batchIds.map(id => buildRecordUrl(type, id)).filter(url => !liveUrls.has(url));
+      const removedUrls = batchIds
+        .map(id => buildRecordUrl(type, id))
+        .filter(url => !liveUrls.has(url));
       if (entries.length > 0) {
         await this.index.putEntries(entries);
       }

@@ -1,6 +1,13 @@
-import { DOWNLOADS_DAY_COUNT, type StoreSummary } from "../database/queries/storeSummary";
+import {
+  DOWNLOADS_DAY_COUNT,
+  type StoreSummary,
+} from "../database/queries/storeSummary";
 import { addDays, toCalendarDate } from "../domain/calendarDates";
-import type { WidgetContent, WidgetHeadline, WidgetRow } from "../platform/systemSnapshot";
+import type {
+  WidgetContent,
+  WidgetHeadline,
+  WidgetRow,
+} from "../platform/systemSnapshot";
 import { buildRecordUrl, buildSectionUrl } from "./links";
 import { formatRating, NO_VALUE, type TextContext } from "./widgetText";
 
@@ -18,13 +25,28 @@ export interface StoreFigures extends StoreSummary {
 type FigureText = Pick<WidgetHeadline, "value" | "caption">;
 
 function buildEmptyHeadlines({ t, today }: TextContext): WidgetHeadline[] {
-  return [{ startDate: today, value: NO_VALUE, caption: t("system.widgets.noData"), footnote: "" }];
+  return [
+    {
+      startDate: today,
+      value: NO_VALUE,
+      caption: t("system.widgets.noData"),
+      footnote: "",
+    },
+  ];
 }
 
 /** The same figure on each day, with a footnote that counts its age. */
-function buildReviewHeadlines({ t, formatters }: TextContext, figures: StoreFigures, text: FigureText): WidgetHeadline[] {
-  const lastImportTime = Math.max(...figures.latestReviews.map(review => Date.parse(review.updatedAt)));
-  const updateDate = toCalendarDate(figures.reviewsRefreshedAt ?? lastImportTime);
+function buildReviewHeadlines(
+  { t, formatters }: TextContext,
+  figures: StoreFigures,
+  text: FigureText,
+): WidgetHeadline[] {
+  const lastImportTime = Math.max(
+    ...figures.latestReviews.map(review => Date.parse(review.updatedAt)),
+  );
+  const updateDate = toCalendarDate(
+    figures.reviewsRefreshedAt ?? lastImportTime,
+  );
 
   function describeAge(dayCount: number): string {
     if (dayCount === 0) {
@@ -32,24 +54,37 @@ function buildReviewHeadlines({ t, formatters }: TextContext, figures: StoreFigu
     }
     return dayCount < DATED_AGE_DAY_COUNT
       ? t("system.widgets.updatedDaysAgo", { count: dayCount })
-      : t("system.widgets.updatedOn", { date: formatters.formatDate(updateDate) });
+      : t("system.widgets.updatedOn", {
+          date: formatters.formatDate(updateDate),
+        });
   }
-  return Array.from({ length: DATED_AGE_DAY_COUNT + 1 }, (_value, dayCount) => ({
-    ...text,
-    startDate: addDays(updateDate, dayCount),
-    footnote: describeAge(dayCount),
-  }));
+  return Array.from(
+    { length: DATED_AGE_DAY_COUNT + 1 },
+    (_value, dayCount) => ({
+      ...text,
+      startDate: addDays(updateDate, dayCount),
+      footnote: describeAge(dayCount),
+    }),
+  );
 }
 
-function buildReviewRows({ formatters }: TextContext, figures: StoreFigures): WidgetRow[] {
+function buildReviewRows(
+  { formatters }: TextContext,
+  figures: StoreFigures,
+): WidgetRow[] {
   return figures.latestReviews.map(review => ({
     title: review.title || review.nickname,
-    detail: `${"★".repeat(review.rating).padEnd(MAX_RATING, "☆")} · ${formatters.formatDate(review.createdDate)}`,
+    detail: `${"★"
+      .repeat(review.rating)
+      .padEnd(MAX_RATING, "☆")} · ${formatters.formatDate(review.createdDate)}`,
     url: buildRecordUrl("review", review.id),
   }));
 }
 
-export function buildRatingWidget(context: TextContext, figures: StoreFigures): WidgetContent {
+export function buildRatingWidget(
+  context: TextContext,
+  figures: StoreFigures,
+): WidgetContent {
   const { t, formatters } = context;
   const { rating } = figures;
   return {
@@ -71,7 +106,10 @@ export function buildRatingWidget(context: TextContext, figures: StoreFigures): 
   };
 }
 
-export function buildReviewsWidget(context: TextContext, figures: StoreFigures): WidgetContent {
+export function buildReviewsWidget(
+  context: TextContext,
+  figures: StoreFigures,
+): WidgetContent {
   const { t, formatters } = context;
   const { rating } = figures;
   return {
@@ -84,13 +122,18 @@ export function buildReviewsWidget(context: TextContext, figures: StoreFigures):
     headlines: rating
       ? buildReviewHeadlines(context, figures, {
           value: formatters.formatNumber(rating.unansweredCount),
-          caption: t("system.widgets.reviews.unanswered", { count: rating.unansweredCount }),
+          caption: t("system.widgets.reviews.unanswered", {
+            count: rating.unansweredCount,
+          }),
         })
       : buildEmptyHeadlines(context),
   };
 }
 
-export function buildDownloadsWidget(context: TextContext, figures: StoreFigures): WidgetContent {
+export function buildDownloadsWidget(
+  context: TextContext,
+  figures: StoreFigures,
+): WidgetContent {
   const { t, formatters, today } = context;
   const { downloads } = figures;
   const url = buildSectionUrl(figures.projectId, "trends");
@@ -102,7 +145,9 @@ export function buildDownloadsWidget(context: TextContext, figures: StoreFigures
     url,
     progress: null,
     // A day of refunds has negative units.
-    bars: days.map(({ value }) => (value === null ? null : Math.max(value, 0) / highestCount)),
+    bars: days.map(({ value }) =>
+      value === null ? null : Math.max(value, 0) / highestCount,
+    ),
     rows: days
       .slice(-DOWNLOADS_DAY_COUNT)
       .reverse()
@@ -110,7 +155,10 @@ export function buildDownloadsWidget(context: TextContext, figures: StoreFigures
         title:
           value === null
             ? t("system.widgets.downloads.noReport")
-            : t("system.widgets.downloads.day", { count: value, amount: formatters.formatNumber(value) }),
+            : t("system.widgets.downloads.day", {
+                count: value,
+                amount: formatters.formatNumber(value),
+              }),
         detail: formatters.formatDate(date),
         url,
       })),
@@ -119,8 +167,12 @@ export function buildDownloadsWidget(context: TextContext, figures: StoreFigures
           {
             startDate: today,
             value: formatters.formatNumber(downloads.count),
-            caption: t("system.widgets.downloads.caption", { count: DOWNLOADS_DAY_COUNT }),
-            footnote: t("system.widgets.downloads.footnote", { date: formatters.formatDate(downloads.lastReportDate) }),
+            caption: t("system.widgets.downloads.caption", {
+              count: DOWNLOADS_DAY_COUNT,
+            }),
+            footnote: t("system.widgets.downloads.footnote", {
+              date: formatters.formatDate(downloads.lastReportDate),
+            }),
           },
         ]
       : buildEmptyHeadlines(context),

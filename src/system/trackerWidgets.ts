@@ -1,7 +1,11 @@
 import type { ProjectSummary } from "../database/queries/projectSummaries";
 import type { RecentItem } from "../database/queries/recentRecords";
 import { addDays, countDaysBetween } from "../domain/calendarDates";
-import type { WidgetContent, WidgetHeadline, WidgetRow } from "../platform/systemSnapshot";
+import type {
+  WidgetContent,
+  WidgetHeadline,
+  WidgetRow,
+} from "../platform/systemSnapshot";
 import { buildRecordUrl, buildSectionUrl } from "./links";
 import { NO_VALUE, type TextContext } from "./widgetText";
 
@@ -11,16 +15,26 @@ const MAX_COUNTDOWN_DAY_COUNT = 90;
 function buildItemRows({ t }: TextContext, items: RecentItem[]): WidgetRow[] {
   return items.map(item => ({
     title: item.title,
-    detail: [t(`common.kind.${item.kind}`), t(`common.priority.${item.priority}`), t(`common.status.${item.status}`)].join(" · "),
+    detail: [
+      t(`common.kind.${item.kind}`),
+      t(`common.priority.${item.priority}`),
+      t(`common.status.${item.status}`),
+    ].join(" · "),
     url: buildRecordUrl("item", item.id),
   }));
 }
 
 function getReleaseUrl({ project, nextRelease }: ProjectSummary): string {
-  return nextRelease ? buildRecordUrl("release", nextRelease.id) : buildSectionUrl(project.id, "releases");
+  return nextRelease
+    ? buildRecordUrl("release", nextRelease.id)
+    : buildSectionUrl(project.id, "releases");
 }
 
-export function buildStatusWidget(context: TextContext, summary: ProjectSummary, urgentBugs: RecentItem[]): WidgetContent {
+export function buildStatusWidget(
+  context: TextContext,
+  summary: ProjectSummary,
+  urgentBugs: RecentItem[],
+): WidgetContent {
   const { t, formatters, today } = context;
   const bugCount = summary.unresolvedCounts.bug;
   return {
@@ -46,15 +60,24 @@ export function buildStatusWidget(context: TextContext, summary: ProjectSummary,
 
 type CountdownText = Omit<WidgetHeadline, "footnote">;
 
-function buildCountdownTexts({ t, formatters, today }: TextContext, targetDate: string): CountdownText[] {
+function buildCountdownTexts(
+  { t, formatters, today }: TextContext,
+  targetDate: string,
+): CountdownText[] {
   const formattedTarget = formatters.formatDate(targetDate);
   const daysLeft = countDaysBetween(today, targetDate);
   const texts: CountdownText[] = [];
-  for (let offset = 0; offset < Math.min(daysLeft, MAX_COUNTDOWN_DAY_COUNT); offset++) {
+  for (
+    let offset = 0;
+    offset < Math.min(daysLeft, MAX_COUNTDOWN_DAY_COUNT);
+    offset++
+  ) {
     texts.push({
       startDate: addDays(today, offset),
       value: formatters.formatNumber(daysLeft - offset),
-      caption: t("system.widgets.countdown.daysLeft", { count: daysLeft - offset }),
+      caption: t("system.widgets.countdown.daysLeft", {
+        count: daysLeft - offset,
+      }),
     });
   }
   if (daysLeft > MAX_COUNTDOWN_DAY_COUNT) {
@@ -66,15 +89,31 @@ function buildCountdownTexts({ t, formatters, today }: TextContext, targetDate: 
   }
   return [
     ...texts,
-    { startDate: targetDate, value: t("system.widgets.countdown.today"), caption: formattedTarget },
-    { startDate: addDays(targetDate, 1), value: formattedTarget, caption: t("system.widgets.countdown.overdue") },
+    {
+      startDate: targetDate,
+      value: t("system.widgets.countdown.today"),
+      caption: formattedTarget,
+    },
+    {
+      startDate: addDays(targetDate, 1),
+      value: formattedTarget,
+      caption: t("system.widgets.countdown.overdue"),
+    },
   ];
 }
 
-export function buildCountdownWidget(context: TextContext, summary: ProjectSummary, releaseItems: RecentItem[]): WidgetContent {
+export function buildCountdownWidget(
+  context: TextContext,
+  summary: ProjectSummary,
+  releaseItems: RecentItem[],
+): WidgetContent {
   const { t, formatters, today } = context;
   const release = summary.nextRelease;
-  const caption = t(release ? "system.widgets.countdown.noDate" : "system.widgets.countdown.none");
+  const caption = t(
+    release
+      ? "system.widgets.countdown.noDate"
+      : "system.widgets.countdown.none",
+  );
   const texts = release?.targetDate
     ? buildCountdownTexts(context, release.targetDate)
     : [{ startDate: today, value: NO_VALUE, caption }];
@@ -86,18 +125,26 @@ export function buildCountdownWidget(context: TextContext, summary: ProjectSumma
     : "";
   return {
     title: release
-      ? t("system.widgets.countdown.titleWithVersion", { version: release.version })
+      ? t("system.widgets.countdown.titleWithVersion", {
+          version: release.version,
+        })
       : t("system.widgets.countdown.title"),
     tint: "accentSecondary",
     url: getReleaseUrl(summary),
-    progress: release?.itemCount ? release.resolvedCount / release.itemCount : null,
+    progress: release?.itemCount
+      ? release.resolvedCount / release.itemCount
+      : null,
     bars: [],
     rows: buildItemRows(context, releaseItems),
     headlines: texts.map(text => ({ ...text, footnote })),
   };
 }
 
-export function buildStagedWidget(context: TextContext, summary: ProjectSummary, stagedItems: RecentItem[]): WidgetContent {
+export function buildStagedWidget(
+  context: TextContext,
+  summary: ProjectSummary,
+  stagedItems: RecentItem[],
+): WidgetContent {
   const { t, formatters, today } = context;
   const { stagedCount, nextRelease } = summary;
   return {
@@ -112,7 +159,11 @@ export function buildStagedWidget(context: TextContext, summary: ProjectSummary,
         startDate: today,
         value: formatters.formatNumber(stagedCount),
         caption: t("system.widgets.staged.items", { count: stagedCount }),
-        footnote: nextRelease ? t("system.widgets.staged.footnote", { version: nextRelease.version }) : "",
+        footnote: nextRelease
+          ? t("system.widgets.staged.footnote", {
+              version: nextRelease.version,
+            })
+          : "",
       },
     ],
   };

@@ -1,4 +1,8 @@
-import { DOWNLOADS_DAY_COUNT, SUMMARY_DAY_COUNT, type StoreSummary } from "../database/queries/storeSummary";
+import {
+  DOWNLOADS_DAY_COUNT,
+  SUMMARY_DAY_COUNT,
+  type StoreSummary,
+} from "../database/queries/storeSummary";
 import type { SnapshotAnswers } from "../platform/systemSnapshot";
 import { formatRating, type TextContext } from "./widgetText";
 
@@ -30,7 +34,10 @@ export function buildVoiceAnswers(
         ? t("system.answers.noCrashRate", { project })
         : t("system.answers.crashRate", {
             project,
-            rate: formatters.formatNumber(crashRate, { style: "percent", maximumFractionDigits: 2 }),
+            rate: formatters.formatNumber(crashRate, {
+              style: "percent",
+              maximumFractionDigits: 2,
+            }),
             days: SUMMARY_DAY_COUNT,
           }),
   };

@@ -16,5 +16,8 @@ export const NO_VALUE = "–";
 export const WIDGET_ROW_COUNT = 8;
 
 export function formatRating(formatters: Formatters, average: number): string {
-  return formatters.formatNumber(average, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+  return formatters.formatNumber(average, {
+    minimumFractionDigits: 1,
+    maximumFractionDigits: 1,
+  });
 }

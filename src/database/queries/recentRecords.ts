@@ -5,7 +5,10 @@ import type { SqlHandle } from "../database";
 import { attachments, items } from "../schema/tracker";
 import { readProjects } from "./projectSummaries";
 
-export type RecentItem = Pick<Item, "id" | "kind" | "title" | "status" | "priority">;
+export type RecentItem = Pick<
+  Item,
+  "id" | "kind" | "title" | "status" | "priority"
+>;
 
 const RECENT_ITEM_COLUMNS = {
   id: items.id,
@@ -16,7 +19,9 @@ const RECENT_ITEM_COLUMNS = {
 };
 
 /** Every project, starting with the one in which an item or an attachment was last written. */
-export async function readProjectsByLastUse(handle: SqlHandle): Promise<Project[]> {
+export async function readProjectsByLastUse(
+  handle: SqlHandle,
+): Promise<Project[]> {
   const itemTimes = await handle
     .select({ projectId: items.projectId, time: max(items.updatedAt) })
     .from(items)
@@ -34,7 +39,9 @@ export async function readProjectsByLastUse(handle: SqlHandle): Promise<Project[
     return Math.max(Date.parse(project.createdAt), ...times);
   }
   const projects = await readProjects(handle);
-  return projects.sort((left, right) => getLastUseTime(right) - getLastUseTime(left));
+  return projects.sort(
+    (left, right) => getLastUseTime(right) - getLastUseTime(left),
+  );
 }
 
 /** The last edited unresolved items, or with `titlePart` the matching items of any status. */
@@ -64,7 +71,13 @@ export function readUrgentBugs(
   return handle
     .select(RECENT_ITEM_COLUMNS)
     .from(items)
-    .where(and(eq(items.projectId, projectId), eq(items.kind, "bug"), IS_UNRESOLVED_ITEM))
+    .where(
+      and(
+        eq(items.projectId, projectId),
+        eq(items.kind, "bug"),
+        IS_UNRESOLVED_ITEM,
+      ),
+    )
     .orderBy(items.priority, desc(items.updatedAt), desc(items.id))
     .limit(limit);
 }

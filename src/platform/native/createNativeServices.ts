@@ -18,8 +18,8 @@ import { views } from "./views";
 export function createNativeServices(): Services {
   // The default probe requests a Google address, and the app contacts no third party.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-const storage = createMMKV();
-const clock = { now: () => Date.now() };
+  const storage = createMMKV();
+  const clock = { now: () => Date.now() };
 
   return {
     openSqlConnections,
@@ -47,7 +47,7 @@ const clock = { now: () => Date.now() };
     base64: { encode: fromByteArray, decode: toByteArray },
     fetch,
     createWebSocket: url => new WebSocket(url),
-system: createSystem({ files, storage, clock }),
+    system: createSystem({ files, storage, clock }),
     views,
     build: {
       appVersion: version,

@@ -4,37 +4,39 @@ import FixfinchSystem from "./specs/NativeFixfinchSystem";
 import { redrawAndroidWidgets } from "./widgets/androidWidgets";
 import type { WidgetServices } from "./widgets/renderWidget";
 
-export function createSystem(widgetServices: WidgetServices): SystemIntegration {
- return {
-  openAppSettings: () => Linking.openSettings(),
+export function createSystem(
+  widgetServices: WidgetServices,
+): SystemIntegration {
+  return {
+    openAppSettings: () => Linking.openSettings(),
 
-  async publishSnapshot(snapshot) {
-    await FixfinchSystem.writeSnapshot(JSON.stringify(snapshot));
-await redrawAndroidWidgets(widgetServices);
-  },
+    async publishSnapshot(snapshot) {
+      await FixfinchSystem.writeSnapshot(JSON.stringify(snapshot));
+      await redrawAndroidWidgets(widgetServices);
+    },
 
-  searchIndex: {
-    putEntries: entries => FixfinchSystem.putSearchEntries(entries),
-    removeEntries: urls => FixfinchSystem.removeSearchEntries(urls),
-    clearEntries: () => FixfinchSystem.clearSearchEntries(),
-  },
+    searchIndex: {
+      putEntries: entries => FixfinchSystem.putSearchEntries(entries),
+      removeEntries: urls => FixfinchSystem.removeSearchEntries(urls),
+      clearEntries: () => FixfinchSystem.clearSearchEntries(),
+    },
 
-  subscribeToLinks(listener) {
-    Linking.getInitialURL().then(url => url && listener(url));
-    const subscription = Linking.addEventListener("url", ({ url }) =>
-      listener(url),
-    );
-    return () => subscription.remove();
-  },
+    subscribeToLinks(listener) {
+      Linking.getInitialURL().then(url => url && listener(url));
+      const subscription = Linking.addEventListener("url", ({ url }) =>
+        listener(url),
+      );
+      return () => subscription.remove();
+    },
 
-  // Entries are written by extensions and other activities, while the app is not active.
-  subscribeToQueue(listener) {
-    const subscription = AppState.addEventListener("change", state => {
-      if (state === "active") {
-        listener();
-      }
-    });
-    return () => subscription.remove();
-  },
-};
+    // Entries are written by extensions and other activities, while the app is not active.
+    subscribeToQueue(listener) {
+      const subscription = AppState.addEventListener("change", state => {
+        if (state === "active") {
+          listener();
+        }
+      });
+      return () => subscription.remove();
+    },
+  };
 }

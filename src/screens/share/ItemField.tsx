@@ -18,7 +18,12 @@ interface ItemFieldProps {
   onChange(itemId: string | null): void;
 }
 
-export function ItemField({ projectId, itemId, error, onChange }: ItemFieldProps): ReactNode {
+export function ItemField({
+  projectId,
+  itemId,
+  error,
+  onChange,
+}: ItemFieldProps): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState("");
   const titlePart = searchText.trim();

@@ -17,7 +17,11 @@ interface ProjectFieldProps {
 }
 
 /** Its loading and error states take only its own space, so that the rest of the form stays. */
-export function ProjectField({ projectsQuery, project, onChange }: ProjectFieldProps): ReactNode {
+export function ProjectField({
+  projectsQuery,
+  project,
+  onChange,
+}: ProjectFieldProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isChoosing, setIsChoosing] = useState(false);
@@ -41,7 +45,10 @@ export function ProjectField({ projectsQuery, project, onChange }: ProjectFieldP
         icon="layer-group"
         color="info"
         title={t("system.share.noProjects")}
-        action={{ label: t("system.share.createProject"), onPress: () => navigation.navigate("ProjectEditor", {}) }}
+        action={{
+          label: t("system.share.createProject"),
+          onPress: () => navigation.navigate("ProjectEditor", {}),
+        }}
       />
     );
   }

@@ -21,12 +21,19 @@ import type { ScreenProps } from "../routes";
 import { ItemField } from "./ItemField";
 import { ProjectField } from "./ProjectField";
 import { SharedImages } from "./SharedImages";
-import { createShareFormSchema, getShareFormValues, type ShareFormValues } from "./shareForm";
+import {
+  createShareFormSchema,
+  getShareFormValues,
+  type ShareFormValues,
+} from "./shareForm";
 
 const MODES = ["newBug", "existingItem"] as const;
 
 /** Asks where a queue entry goes. The entry stays in the queue until it is saved or discarded. */
-export function ShareScreen({ navigation, route }: ScreenProps<"Share">): ReactNode {
+export function ShareScreen({
+  navigation,
+  route,
+}: ScreenProps<"Share">): ReactNode {
   const { entry } = route.params;
   const { t } = useTranslation();
   const { files } = useServices();
@@ -48,11 +55,15 @@ export function ShareScreen({ navigation, route }: ScreenProps<"Share">): ReactN
     dependsOn: ["project"],
     read: readProjectsByLastUse,
   });
-  const project = projectsQuery.data?.find(({ id }) => id === projectId) ?? projectsQuery.data?.[0];
+  const project =
+    projectsQuery.data?.find(({ id }) => id === projectId) ??
+    projectsQuery.data?.[0];
 
   // A deep link may replace the screen, which the queue then reopens. Only going back discards.
   usePreventRemove(!isFinished, ({ data: { action } }) =>
-    ["GO_BACK", "POP"].includes(action.type) ? setIsConfirmingDiscard(true) : navigation.dispatch(action),
+    ["GO_BACK", "POP"].includes(action.type)
+      ? setIsConfirmingDiscard(true)
+      : navigation.dispatch(action),
   );
   useEffect(() => {
     if (isFinished) {
@@ -71,20 +82,28 @@ export function ShareScreen({ navigation, route }: ScreenProps<"Share">): ReactN
         values.mode === "newBug"
           ? { projectId: destinationProjectId, title: values.title }
           : { itemId: values.itemId! };
-      const savedItemId = await saveQueueEntry(database, files, { ...entry, images }, destination);
+      const savedItemId = await saveQueueEntry(
+        database,
+        files,
+        { ...entry, images },
+        destination,
+      );
       finishEntry();
       showToast({
         message: t(`system.share.saved.${values.mode}`),
         action: {
           label: t("system.share.open"),
-          onPress: () => navigation.navigate("ItemDetail", { itemId: savedItemId }),
+          onPress: () =>
+            navigation.navigate("ItemDetail", { itemId: savedItemId }),
         },
       });
     },
     { runsOnce: true, onError: error => setSaveError(getErrorMessage(error)) },
   );
   const submitForm = form.handleSubmit(values =>
-    project ? saveEntry.run(values, project.id) : setSaveError(t("system.share.projectRequired")),
+    project
+      ? saveEntry.run(values, project.id)
+      : setSaveError(t("system.share.projectRequired")),
   );
   const discardEntry = useAction(
     async () => {
@@ -108,29 +127,60 @@ export function ShareScreen({ navigation, route }: ScreenProps<"Share">): ReactN
     <Screen>
       <ScreenHeader
         leading="close"
-        title={images.length > 0 ? t("system.share.title", { count: images.length }) : t("system.share.modes.newBug")}>
-        <Button isCompact label={t("common.save")} isLoading={saveEntry.isRunning} onPress={submitForm} />
+        title={
+          images.length > 0
+            ? t("system.share.title", { count: images.length })
+            : t("system.share.modes.newBug")
+        }>
+        <Button
+          isCompact
+          label={t("common.save")}
+          isLoading={saveEntry.isRunning}
+          onPress={submitForm}
+        />
       </ScreenHeader>
       <ScrollContent>
         {saveError !== undefined && (
-          <Notice icon="triangle-exclamation" color="danger" title={t("system.share.saveFailed")} message={saveError} />
+          <Notice
+            icon="triangle-exclamation"
+            color="danger"
+            title={t("system.share.saveFailed")}
+            message={saveError}
+          />
         )}
         {images.length > 0 && (
           <SharedImages
             images={images}
-            onRemove={image => form.setValue("imagePaths", imagePaths.filter(path => path !== image.path))}
+            onRemove={image =>
+              form.setValue(
+                "imagePaths",
+                imagePaths.filter(path => path !== image.path),
+              )
+            }
           />
         )}
-        <ProjectField projectsQuery={projectsQuery} project={project} onChange={chooseProject} />
+        <ProjectField
+          projectsQuery={projectsQuery}
+          project={project}
+          onChange={chooseProject}
+        />
         {images.length > 0 && project && (
           <SegmentedControl
-            options={MODES.map(value => ({ value, label: t(`system.share.modes.${value}`) }))}
+            options={MODES.map(value => ({
+              value,
+              label: t(`system.share.modes.${value}`),
+            }))}
             value={mode}
             onChange={value => form.setValue("mode", value)}
           />
         )}
         {mode === "existingItem" && project ? (
-          <ItemField projectId={project.id} itemId={itemId} error={form.formState.errors.itemId?.message} onChange={chooseItem} />
+          <ItemField
+            projectId={project.id}
+            itemId={itemId}
+            error={form.formState.errors.itemId?.message}
+            onChange={chooseItem}
+          />
         ) : (
           <FormTextField
             control={form.control}
@@ -147,7 +197,9 @@ export function ShareScreen({ navigation, route }: ScreenProps<"Share">): ReactN
           isDestructive
           title={t("system.share.discardTitle")}
           message={
-            images.length > 0 ? t("system.share.discardImages", { count: images.length }) : t("system.share.discardBug")
+            images.length > 0
+              ? t("system.share.discardImages", { count: images.length })
+              : t("system.share.discardBug")
           }
           confirmLabel={t("common.discardDraft")}
           onConfirm={discardEntry.run}

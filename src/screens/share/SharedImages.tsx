@@ -12,7 +12,10 @@ interface SharedImagesProps {
   onRemove(image: QueueImage): void;
 }
 
-export function SharedImages({ images, onRemove }: SharedImagesProps): ReactNode {
+export function SharedImages({
+  images,
+  onRemove,
+}: SharedImagesProps): ReactNode {
   const { t } = useTranslation();
   const { files } = useServices();
   const styles = useStyles();
@@ -25,12 +28,20 @@ export function SharedImages({ images, onRemove }: SharedImagesProps): ReactNode
       contentContainerStyle={styles.content}>
       {images.map(image => (
         <View key={image.path}>
-          <Image accessible role="img" aria-label={image.fileName} source={{ uri: files.getUri(image.path) }} style={styles.image} />
+          <Image
+            accessible
+            role="img"
+            aria-label={image.fileName}
+            source={{ uri: files.getUri(image.path) }}
+            style={styles.image}
+          />
           {images.length > 1 && (
             <View style={styles.removeButton}>
               <IconButton
                 icon="xmark"
-                label={t("system.share.removeImage", { fileName: image.fileName })}
+                label={t("system.share.removeImage", {
+                  fileName: image.fileName,
+                })}
                 onPress={() => onRemove(image)}
               />
             </View>
@@ -43,7 +54,12 @@ export function SharedImages({ images, onRemove }: SharedImagesProps): ReactNode
 
 const useStyles = createThemedStyles(({ colors }) => ({
   strip: { flexGrow: 0, marginHorizontal: -SPACING.lg },
-  content: { flexGrow: 1, justifyContent: "center", gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  content: {
+    flexGrow: 1,
+    justifyContent: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
   image: {
     width: 132,
     height: 200,

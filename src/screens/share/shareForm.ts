@@ -24,14 +24,21 @@ export function getShareFormValues(entry: QueueEntry): ShareFormValues {
   };
 }
 
-export function createShareFormSchema(t: TFunction): z.ZodType<ShareFormValues, ShareFormValues> {
-  const sharedFields = { projectId: z.string().nullable(), imagePaths: z.array(z.string()) };
+export function createShareFormSchema(
+  t: TFunction,
+): z.ZodType<ShareFormValues, ShareFormValues> {
+  const sharedFields = {
+    projectId: z.string().nullable(),
+    imagePaths: z.array(z.string()),
+  };
   return z.discriminatedUnion("mode", [
     z.object({
       ...sharedFields,
       mode: z.literal("newBug"),
       itemId: z.string().nullable(),
-      title: createTextSchema(t, FIELD_LIMITS.ItemData.title).trim().min(1, t("system.share.titleRequired")),
+      title: createTextSchema(t, FIELD_LIMITS.ItemData.title)
+        .trim()
+        .min(1, t("system.share.titleRequired")),
     }),
     z.object({
       ...sharedFields,

@@ -1,8 +1,18 @@
 import type { ReactElement } from "react";
-import { FlexWidget, TextWidget, type FlexWidgetStyle } from "react-native-android-widget";
-import { FONTS, RADII, SPACING, TYPOGRAPHY } from "../../../theme/tokens";
+import {
+  FlexWidget,
+  TextWidget,
+  type FlexWidgetStyle,
+} from "react-native-android-widget";
+import { RADII, SPACING, TYPOGRAPHY } from "../../../theme/tokens";
 import type { WidgetContent } from "../../systemSnapshot";
-import { ROW_HEIGHT, RowList, Summary, SUMMARY_TEXT_HEIGHT, type WidgetColors } from "./WidgetParts";
+import {
+  ROW_HEIGHT,
+  RowList,
+  Summary,
+  SUMMARY_TEXT_HEIGHT,
+  type WidgetColors,
+} from "./WidgetParts";
 
 /** In dp. */
 export interface WidgetSize {
@@ -30,7 +40,11 @@ function computeLayout(size: WidgetSize, availableRowCount: number): Layout {
     Math.min(availableRowCount, Math.floor(listHeight / ROW_HEIGHT));
 
   const stackedListHeight = height - STACKED_SUMMARY_HEIGHT - GAP;
-  if (availableRowCount > 0 && size.width < EXTRA_LARGE_MIN_WIDTH && stackedListHeight >= 2 * ROW_HEIGHT) {
+  if (
+    availableRowCount > 0 &&
+    size.width < EXTRA_LARGE_MIN_WIDTH &&
+    stackedListHeight >= 2 * ROW_HEIGHT
+  ) {
     return {
       direction: "column",
       summary: { width, height: STACKED_SUMMARY_HEIGHT },
@@ -66,36 +80,78 @@ interface SnapshotWidgetProps {
   colors: WidgetColors;
 }
 
-export function SnapshotWidget({ projectName, content, today, size, colors }: SnapshotWidgetProps): ReactElement {
-  const startedHeadlines = content.headlines.filter(({ startDate }) => startDate <= today);
+export function SnapshotWidget({
+  projectName,
+  content,
+  today,
+  size,
+  colors,
+}: SnapshotWidgetProps): ReactElement {
+  const startedHeadlines = content.headlines.filter(
+    ({ startDate }) => startDate <= today,
+  );
   const headline = startedHeadlines.at(-1) ?? content.headlines[0]!;
-  const { direction, summary, rowCount } = computeLayout(size, content.rows.length);
-  const spokenParts = [projectName, content.title, headline.value, headline.caption, headline.footnote];
+  const { direction, summary, rowCount } = computeLayout(
+    size,
+    content.rows.length,
+  );
+  const spokenParts = [
+    projectName,
+    content.title,
+    headline.value,
+    headline.caption,
+    headline.footnote,
+  ];
   return (
     <FlexWidget
       clickAction="OPEN_URI"
       clickActionData={{ uri: content.url }}
       accessibilityLabel={spokenParts.filter(Boolean).join(", ")}
-      style={{ ...getFrameStyle(colors), flexDirection: direction, flexGap: GAP }}>
-      <Summary projectName={projectName} content={content} headline={headline} colors={colors} {...summary} />
-      {rowCount > 0 && <RowList rows={content.rows.slice(0, rowCount)} colors={colors} width={summary.width} />}
+      style={{
+        ...getFrameStyle(colors),
+        flexDirection: direction,
+        flexGap: GAP,
+      }}>
+      <Summary
+        projectName={projectName}
+        content={content}
+        headline={headline}
+        colors={colors}
+        {...summary}
+      />
+      {rowCount > 0 && (
+        <RowList
+          rows={content.rows.slice(0, rowCount)}
+          colors={colors}
+          width={summary.width}
+        />
+      )}
     </FlexWidget>
   );
 }
 
-export function EmptyWidget({ message, colors }: { message: string; colors: WidgetColors }): ReactElement {
+const EMPTY_FRAME_STYLE = { alignItems: "center", justifyContent: "center" } as const;
+const MESSAGE_STYLE = { ...TYPOGRAPHY.labelMedium, textAlign: "center" } as const;
+
+export function EmptyWidget({
+  message,
+  colors,
+}: {
+  message: string;
+  colors: WidgetColors;
+}): ReactElement {
   return (
     <FlexWidget
       clickAction="OPEN_APP"
       accessibilityLabel={message}
-      style={{ ...getFrameStyle(colors), alignItems: "center", justifyContent: "center" }}>
+      style={{
+        ...getFrameStyle(colors),
+        ...EMPTY_FRAME_STYLE,
+      }}>
       <TextWidget
         text={message}
         style={{
-          fontSize: TYPOGRAPHY.label.fontSize,
-          fontFamily: FONTS.medium,
-          color: colors.textMuted,
-          textAlign: "center",
+          ...MESSAGE_STYLE, color: colors.textMuted
         }}
       />
     </FlexWidget>

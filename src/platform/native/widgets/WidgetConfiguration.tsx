@@ -1,11 +1,22 @@
 import { useEffect, useState, type ReactElement } from "react";
-import { Pressable, ScrollView, StyleSheet, Text, useColorScheme } from "react-native";
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  Text,
+  useColorScheme,
+} from "react-native";
 import type { WidgetConfigurationScreenProps } from "react-native-android-widget";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 import { createI18n } from "../../../i18n/createI18n";
 import { RADII, SPACING, THEMES, TYPOGRAPHY } from "../../../theme/tokens";
 import type { SnapshotProject } from "../../systemSnapshot";
-import { getProjectKey, readSnapshotProjects, renderWidget, type WidgetServices } from "./renderWidget";
+import {
+  getProjectKey,
+  readSnapshotProjects,
+  renderWidget,
+  type WidgetServices,
+} from "./renderWidget";
 
 /** The launcher shows this when a widget is added or edited. It runs outside `App`, without the database. */
 export function WidgetConfiguration({
@@ -13,7 +24,9 @@ export function WidgetConfiguration({
   widgetInfo,
   renderWidget: drawWidget,
   setResult,
-}: WidgetConfigurationScreenProps & { services: WidgetServices }): ReactElement {
+}: WidgetConfigurationScreenProps & {
+  services: WidgetServices;
+}): ReactElement {
   const [{ t }] = useState(createI18n);
   const { colors } = THEMES[useColorScheme() === "dark" ? "dark" : "light"];
   const [projects, setProjects] = useState<SnapshotProject[]>([]);
@@ -23,7 +36,10 @@ export function WidgetConfiguration({
 
   const projectKey = getProjectKey(widgetInfo.widgetId);
   const chosenId = services.storage.getString(projectKey) ?? "";
-  const options = [{ id: "", name: t("system.widgets.lastUsedProject") }, ...projects];
+  const options = [
+    { id: "", name: t("system.widgets.lastUsedProject") },
+    ...projects,
+  ];
 
   async function chooseProject(projectId: string): Promise<void> {
     services.storage.set(projectKey, projectId);
@@ -33,7 +49,8 @@ export function WidgetConfiguration({
 
   return (
     <SafeAreaProvider>
-      <SafeAreaView style={[styles.screen, { backgroundColor: colors.background }]}>
+      <SafeAreaView
+        style={[styles.screen, { backgroundColor: colors.background }]}>
         <ScrollView contentContainerStyle={styles.content}>
           <Text role="heading" style={[styles.title, { color: colors.text }]}>
             {t("system.widgets.chooseProject")}
@@ -51,7 +68,9 @@ export function WidgetConfiguration({
                   borderColor: id === chosenId ? colors.accent : colors.border,
                 },
               ]}>
-              <Text style={[TYPOGRAPHY.bodyMedium, { color: colors.text }]}>{name}</Text>
+              <Text style={[TYPOGRAPHY.bodyMedium, { color: colors.text }]}>
+                {name}
+              </Text>
             </Pressable>
           ))}
         </ScrollView>

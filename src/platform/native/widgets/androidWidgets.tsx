@@ -4,7 +4,12 @@ import {
   registerWidgetTaskHandler,
   requestWidgetUpdate,
 } from "react-native-android-widget";
-import { getProjectKey, renderWidget, WIDGET_KINDS, type WidgetServices } from "./renderWidget";
+import {
+  getProjectKey,
+  renderWidget,
+  WIDGET_KINDS,
+  type WidgetServices,
+} from "./renderWidget";
 import { WidgetConfiguration } from "./WidgetConfiguration";
 
 /** Call it from the entry file: the launcher starts JavaScript without rendering `App`. */
@@ -16,11 +21,18 @@ export function registerAndroidWidgets(services: WidgetServices): void {
       task.renderWidget(await renderWidget(services, task.widgetInfo));
     }
   });
-  registerWidgetConfigurationScreen(props => <WidgetConfiguration services={services} {...props} />);
+  registerWidgetConfigurationScreen(props => (
+    <WidgetConfiguration services={services} {...props} />
+  ));
 }
 
-export async function redrawAndroidWidgets(services: WidgetServices): Promise<void> {
+export async function redrawAndroidWidgets(
+  services: WidgetServices,
+): Promise<void> {
   for (const widgetName of Object.keys(WIDGET_KINDS)) {
-    await requestWidgetUpdate({ widgetName, renderWidget: widget => renderWidget(services, widget) });
+    await requestWidgetUpdate({
+      widgetName,
+      renderWidget: widget => renderWidget(services, widget),
+    });
   }
 }

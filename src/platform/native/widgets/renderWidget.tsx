@@ -7,7 +7,12 @@ import { THEMES, type ColorScheme } from "../../../theme/tokens";
 import type { FileSystem } from "../../files";
 import type { Services } from "../../services";
 import { SHARED_DIRECTORY } from "../../system";
-import { SNAPSHOT_VERSION, type SnapshotProject, type SystemSnapshot, type WidgetKind } from "../../systemSnapshot";
+import {
+  SNAPSHOT_VERSION,
+  type SnapshotProject,
+  type SystemSnapshot,
+  type WidgetKind,
+} from "../../systemSnapshot";
 import { EmptyWidget, SnapshotWidget } from "./SnapshotWidget";
 import type { WidgetColors } from "./WidgetParts";
 
@@ -31,11 +36,15 @@ export function getProjectKey(widgetId: number): string {
 }
 
 /** None before the app's first launch, and for a snapshot of another version. */
-export async function readSnapshotProjects(files: FileSystem): Promise<SnapshotProject[]> {
+export async function readSnapshotProjects(
+  files: FileSystem,
+): Promise<SnapshotProject[]> {
   if (!(await files.getSize(SNAPSHOT_PATH))) {
     return [];
   }
-  const snapshot: SystemSnapshot = JSON.parse(strFromU8(await files.readBytes(SNAPSHOT_PATH)));
+  const snapshot: SystemSnapshot = JSON.parse(
+    strFromU8(await files.readBytes(SNAPSHOT_PATH)),
+  );
   return snapshot.version === SNAPSHOT_VERSION ? snapshot.projects : [];
 }
 
@@ -59,7 +68,10 @@ export async function renderWidget(
         colors={colors}
       />
     ) : (
-      <EmptyWidget message={createI18n().t("system.widgets.noProjects")} colors={colors} />
+      <EmptyWidget
+        message={createI18n().t("system.widgets.noProjects")}
+        colors={colors}
+      />
     );
   }
   return { light: renderTheme("light"), dark: renderTheme("dark") };
