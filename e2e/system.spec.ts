@@ -1,5 +1,11 @@
 import type { Page } from "@playwright/test";
-import { expect, fillField, getVisibleText, pressButton, test } from "./support/test";
+import {
+  expect,
+  fillField,
+  getVisibleText,
+  pressButton,
+  test,
+} from "./support/test";
 
 const MISSING_ID = "3f0c1c52-6f5e-4b0a-9d53-0a1b2c3d4e5f";
 
@@ -17,12 +23,16 @@ function openLink(page: Page, url: string) {
 async function launchAndReadWidgets(page: Page) {
   await page.goto("/?seed=sample");
   const project = await page.waitForFunction(() =>
-    globalThis.fakeSystem?.snapshot?.projects.find(({ name }) => name === "Tide Log"),
+    globalThis.fakeSystem?.snapshot?.projects.find(
+      ({ name }) => name === "Tide Log",
+    ),
   );
   return (await project.jsonValue())!.widgets;
 }
 
-test("acceptance 12: sharing a screenshot while the database is unavailable shows an error and keeps the title", async ({ page }) => {
+test("acceptance 12: sharing a screenshot while the database is unavailable shows an error and keeps the title", async ({
+  page,
+}) => {
   await page.goto("/?seed=sample&share=1");
   await fillField(page, "Title", "Chart overlaps the legend");
   await page.getByRole("button", { name: /Project$/ }).waitFor();
@@ -31,23 +41,33 @@ test("acceptance 12: sharing a screenshot while the database is unavailable show
   await pressButton(page, "Save");
 
   await expect(getVisibleText(page, "Couldn’t save")).toBeVisible();
-  await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue("Chart overlaps the legend");
-  await expect(page.getByRole("img", { name: "Screenshot 1.png" }).first()).toBeVisible();
+  await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue(
+    "Chart overlaps the legend",
+  );
+  await expect(
+    page.getByRole("img", { name: "Screenshot 1.png" }).first(),
+  ).toBeVisible();
 
   await setDatabaseFault(page, undefined);
   await pressButton(page, "Save");
   await expect(getVisibleText(page, "Bug filed")).toBeVisible();
 });
 
-test("keeps the title of a shared screenshot when not even the projects can be read", async ({ page }) => {
+test("keeps the title of a shared screenshot when not even the projects can be read", async ({
+  page,
+}) => {
   await page.goto("/?share=1&fault=read");
   await fillField(page, "Title", "Chart overlaps the legend");
 
   await pressButton(page, "Save");
 
-  await expect(getVisibleText(page, "Couldn’t load your projects")).toBeVisible();
+  await expect(
+    getVisibleText(page, "Couldn’t load your projects"),
+  ).toBeVisible();
   await expect(getVisibleText(page, "Couldn’t save")).toBeVisible();
-  await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue("Chart overlaps the legend");
+  await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue(
+    "Chart overlaps the legend",
+  );
 });
 
 test("opens a second share after the first is discarded", async ({ page }) => {
@@ -61,11 +81,15 @@ test("opens a second share after the first is discarded", async ({ page }) => {
   await expect(getVisibleText(page, "Add 2 images")).toBeVisible();
 });
 
-test("a widget's link opens its release, and Back leads to the project", async ({ page }) => {
+test("a widget's link opens its release, and Back leads to the project", async ({
+  page,
+}) => {
   const { countdown } = await launchAndReadWidgets(page);
 
   await openLink(page, countdown.url);
-  await expect(page.getByRole("button", { name: "Generate changelog" })).toBeVisible();
+  await expect(
+    page.getByRole("button", { name: "Generate changelog" }),
+  ).toBeVisible();
   await pressButton(page, "Back");
 
   await expect(page.getByRole("button", { name: /^Releases/ })).toBeVisible();
@@ -80,5 +104,7 @@ test("a link to a missing record says so", async ({ page }) => {
 test("an unknown link says so", async ({ page }) => {
   await page.goto("/?link=fixfinch://erase");
 
-  await expect(getVisibleText(page, "Fixfinch can’t open this link.")).toBeVisible();
+  await expect(
+    getVisibleText(page, "Fixfinch can’t open this link."),
+  ).toBeVisible();
 });

@@ -1,7 +1,9 @@
 import {
   CommonActions,
   StackActions,
-  useNavigation, type NavigationState, type PartialState,
+  useNavigation,
+  type NavigationState,
+  type PartialState,
 } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,9 +22,9 @@ export function useDeepLinks(): void {
   const openLink = useEffectEvent(async (url: string) => {
     const link = parseLink(url);
     if (!link) {
-        return showToast({ message: t("system.unknownLink"), isError: true });
-}
-switch (link.target) {
+      return showToast({ message: t("system.unknownLink"), isError: true });
+    }
+    switch (link.target) {
       case "trends":
         return navigation.navigate("Tabs", { screen: "Trends" }, { pop: true });
       case "search":
@@ -35,8 +37,11 @@ switch (link.target) {
       default: {
         const linkRoutes = await readLinkRoutes(reader, link);
         // Its key keeps the tabs mounted.
-const { key, name, state } = navigation.getState()!.routes[0]!;
-const routes = [{ key, name, state: state as PartialState<NavigationState> }, ...linkRoutes];
+        const { key, name, state } = navigation.getState()!.routes[0]!;
+        const routes = [
+          { key, name, state: state as PartialState<NavigationState> },
+          ...linkRoutes,
+        ];
         navigation.dispatch(
           CommonActions.reset({ index: routes.length - 1, routes }),
         );

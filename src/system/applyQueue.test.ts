@@ -22,17 +22,24 @@ async function createDevice() {
     readItems: () => database.reader.select().from(items),
     readAttachments: () => database.reader.select().from(attachments),
     /** The queue as an app that is killed right after the commit leaves it. */
-    applyWithoutRemoving: () => applyQueue(database, { ...files, remove: async () => undefined }),
+    applyWithoutRemoving: () =>
+      applyQueue(database, { ...files, remove: async () => undefined }),
   };
 }
 
 test("files a dictated bug with the voice source", async () => {
   const { database, files, projectId, readItems } = await createDevice();
-  await addQueueEntry(files, { source: "voice", projectId, title: " Map is blank " });
+  await addQueueEntry(files, {
+    source: "voice",
+    projectId,
+    title: " Map is blank ",
+  });
 
   await applyQueue(database, files);
 
-  expect(await readItems()).toMatchObject([{ projectId, kind: "bug", title: "Map is blank", source: "voice" }]);
+  expect(await readItems()).toMatchObject([
+    { projectId, kind: "bug", title: "Map is blank", source: "voice" },
+  ]);
 });
 
 test("attaches every shared image to the chosen item", async () => {
@@ -43,13 +50,18 @@ test("attaches every shared image to the chosen item", async () => {
   await applyQueue(database, files);
 
   const saved = await readAttachments();
-  expect(saved).toMatchObject([{ itemId, sizeBytes: 3 }, { itemId, sizeBytes: 3 }]);
+  expect(saved).toMatchObject([
+    { itemId, sizeBytes: 3 },
+    { itemId, sizeBytes: 3 },
+  ]);
   expect(await files.readBytes(getAssetPath(saved[0]!.assetId))).toEqual(IMAGE);
 });
 
 test("removes an applied entry with its images", async () => {
   const { database, files, projectId } = await createDevice();
-  const entryId = await addQueueEntry(files, { projectId, title: "Blank" }, [IMAGE]);
+  const entryId = await addQueueEntry(files, { projectId, title: "Blank" }, [
+    IMAGE,
+  ]);
 
   await applyQueue(database, files);
 
@@ -58,8 +70,13 @@ test("removes an applied entry with its images", async () => {
 });
 
 test("attaches once when the app was killed before it removed the entry", async () => {
-  const { database, files, projectId, readAttachments, applyWithoutRemoving } = await createDevice();
-  await addQueueEntry(files, { itemId: await insertItem(database, projectId) }, [IMAGE]);
+  const { database, files, projectId, readAttachments, applyWithoutRemoving } =
+    await createDevice();
+  await addQueueEntry(
+    files,
+    { itemId: await insertItem(database, projectId) },
+    [IMAGE],
+  );
   await applyWithoutRemoving();
 
   await applyQueue(database, files);
@@ -69,8 +86,13 @@ test("attaches once when the app was killed before it removed the entry", async 
 });
 
 test("does not file a bug again after the user deleted it", async () => {
-  const { database, files, projectId, readItems, applyWithoutRemoving } = await createDevice();
-  const entryId = await addQueueEntry(files, { source: "voice", projectId, title: "Blank" });
+  const { database, files, projectId, readItems, applyWithoutRemoving } =
+    await createDevice();
+  const entryId = await addQueueEntry(files, {
+    source: "voice",
+    projectId,
+    title: "Blank",
+  });
   await applyWithoutRemoving();
   await writeRecords(database, writer => writer.delete("item", [entryId]));
 
@@ -87,7 +109,11 @@ test.each([
   ["has too long a title", { title: "x".repeat(501) }],
 ])("keeps and returns an entry that %s", async (_description, fields) => {
   const { database, files, projectId, readAttachments } = await createDevice();
-  const id = await addQueueEntry(files, { projectId, title: "Blank", ...fields }, [IMAGE]);
+  const id = await addQueueEntry(
+    files,
+    { projectId, title: "Blank", ...fields },
+    [IMAGE],
+  );
 
   expect(await applyQueue(database, files)).toMatchObject([{ id }]);
   expect(await files.readBytes(getImagePath(id, 0))).toEqual(IMAGE);
@@ -96,7 +122,10 @@ test.each([
 
 test("files no bug when one of its images is too large", async () => {
   const { database, files, projectId, readItems } = await createDevice();
-  await addQueueEntry(files, { projectId, title: "Blank" }, [IMAGE, new Uint8Array(MAX_ASSET_BYTES + 1)]);
+  await addQueueEntry(files, { projectId, title: "Blank" }, [
+    IMAGE,
+    new Uint8Array(MAX_ASSET_BYTES + 1),
+  ]);
 
   expect(await applyQueue(database, files)).toHaveLength(1);
   expect(await readItems()).toEqual([]);
@@ -104,7 +133,10 @@ test("files no bug when one of its images is too large", async () => {
 
 test("applies the other entries when one file is unreadable", async () => {
   const { database, files, projectId, readItems } = await createDevice();
-  await files.writeBytes(getEntryPath(await addQueueEntry(files, {})), strToU8("{"));
+  await files.writeBytes(
+    getEntryPath(await addQueueEntry(files, {})),
+    strToU8("{"),
+  );
   await addQueueEntry(files, { projectId, title: "Blank" });
 
   await applyQueue(database, files);

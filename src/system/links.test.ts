@@ -2,12 +2,19 @@ import { buildRecordUrl, buildSectionUrl, parseLink } from "./links";
 
 const ID = "3f0c1c52-6f5e-4b0a-9d53-0a1b2c3d4e5f";
 
-test.each(["project", "item", "release", "review"] as const)("parses the link that it builds for a %s", target => {
-  expect(parseLink(buildRecordUrl(target, ID))).toEqual({ target, id: ID });
-});
+test.each(["project", "item", "release", "review"] as const)(
+  "parses the link that it builds for a %s",
+  target => {
+    expect(parseLink(buildRecordUrl(target, ID))).toEqual({ target, id: ID });
+  },
+);
 
 test("parses a link to a section of a project", () => {
-  expect(parseLink(buildSectionUrl(ID, "trends"))).toEqual({ target: "projectSection", id: ID, section: "trends" });
+  expect(parseLink(buildSectionUrl(ID, "trends"))).toEqual({
+    target: "projectSection",
+    id: ID,
+    section: "trends",
+  });
 });
 
 test.each(["trends", "search"])("parses the link to %s", target => {
@@ -15,18 +22,33 @@ test.each(["trends", "search"])("parses the link to %s", target => {
 });
 
 test("ignores case, a trailing slash and a fragment", () => {
-  expect(parseLink(`FixFinch://Item/${ID.toUpperCase()}/#top`)).toEqual({ target: "item", id: ID });
+  expect(parseLink(`FixFinch://Item/${ID.toUpperCase()}/#top`)).toEqual({
+    target: "item",
+    id: ID,
+  });
 });
 
 test("decodes the composer's fields and keeps an equals sign in a value", () => {
-  expect(parseLink(`fixfinch://new?project=${ID}&kind=idea&title=C%2B%2B+%26+Swift&body=a=b%0Ac`)).toEqual({
+  expect(
+    parseLink(
+      `fixfinch://new?project=${ID}&kind=idea&title=C%2B%2B+%26+Swift&body=a=b%0Ac`,
+    ),
+  ).toEqual({
     target: "new",
-    fields: { projectId: ID, kind: "idea", title: "C++ & Swift", body: "a=b\nc" },
+    fields: {
+      projectId: ID,
+      kind: "idea",
+      title: "C++ & Swift",
+      body: "a=b\nc",
+    },
   });
 });
 
 test("opens the composer on a bug when the kind is unknown", () => {
-  expect(parseLink("fixfinch://new?kind=epic")).toEqual({ target: "new", fields: { kind: "bug" } });
+  expect(parseLink("fixfinch://new?kind=epic")).toEqual({
+    target: "new",
+    fields: { kind: "bug" },
+  });
 });
 
 test.each([

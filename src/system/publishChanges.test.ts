@@ -1,7 +1,11 @@
 import { createFakeSystem } from "../../dev/system/createFakeSystem";
 import { createSnapshotContext } from "../../test/createSnapshotContext";
 import { createTestServices } from "../../test/createTestServices";
-import { insertComment, insertItem, insertProject } from "../../test/insertRecords";
+import {
+  insertComment,
+  insertItem,
+  insertProject,
+} from "../../test/insertRecords";
 import { openDatabase } from "../database/database";
 import { eraseRecords } from "../database/syncAccount";
 import { createI18n } from "../i18n/createI18n";
@@ -17,20 +21,33 @@ async function startPublishing() {
   const database = await openDatabase(services);
   const projectId = await insertProject(database);
   const itemId = await insertItem(database, projectId);
-  const publisher = publishChanges(database, services, createI18n(), () => createSnapshotContext(services.clock));
+  const publisher = publishChanges(database, services, createI18n(), () =>
+    createSnapshotContext(services.clock),
+  );
   await jest.runAllTimersAsync();
-  return { system, database, projectId, itemId, publisher, publishSnapshot: jest.spyOn(system, "publishSnapshot") };
+  return {
+    system,
+    database,
+    projectId,
+    itemId,
+    publisher,
+    publishSnapshot: jest.spyOn(system, "publishSnapshot"),
+  };
 }
 
 test("publishes the existing records at launch", async () => {
   const { system } = await startPublishing();
 
-  expect(system.snapshot).toMatchObject({ version: 1, projects: [{ name: "Tide Log" }] });
+  expect(system.snapshot).toMatchObject({
+    version: 1,
+    projects: [{ name: "Tide Log" }],
+  });
   expect(system.searchEntries.size).toBe(2);
 });
 
 test("writes one snapshot for a burst of edits", async () => {
-  const { system, database, projectId, publishSnapshot } = await startPublishing();
+  const { system, database, projectId, publishSnapshot } =
+    await startPublishing();
   await insertItem(database, projectId);
   await insertItem(database, projectId);
 
@@ -41,7 +58,8 @@ test("writes one snapshot for a burst of edits", async () => {
 });
 
 test("does not reload the widgets when nothing in them changed", async () => {
-  const { database, itemId, publisher, publishSnapshot } = await startPublishing();
+  const { database, itemId, publisher, publishSnapshot } =
+    await startPublishing();
   await insertComment(database, itemId);
   publisher.refreshSnapshot();
 

@@ -1,7 +1,15 @@
 import { createSnapshotContext } from "../../test/createSnapshotContext";
 import { openTestDatabase } from "../../test/createTestServices";
-import { insertItem, insertProject, insertRelease } from "../../test/insertRecords";
-import { insertAnalyticsDays, insertSalesReports, TEST_SKU } from "../../test/insertStoreMetrics";
+import {
+  insertItem,
+  insertProject,
+  insertRelease,
+} from "../../test/insertRecords";
+import {
+  insertAnalyticsDays,
+  insertSalesReports,
+  TEST_SKU,
+} from "../../test/insertStoreMetrics";
 import { createTestClock, type TestClock } from "../../test/testClock";
 import type { RefreshStatus } from "../appStore/refreshStatus";
 import type { Database } from "../database/database";
@@ -50,6 +58,7 @@ function insertReview(rating: number) {
       responseId: null,
       responseBody: null,
       responseState: "none",
+      responseDate: null,
     }),
   );
 }
@@ -60,18 +69,30 @@ test("puts the last used project first", async () => {
   clock.advance(1000);
   await insertItem(database, projectId);
 
-  expect(await readProjects()).toMatchObject([{ name: "Tide Log" }, { name: "Chord Atlas" }]);
+  expect(await readProjects()).toMatchObject([
+    { name: "Tide Log" },
+    { name: "Chord Atlas" },
+  ]);
 });
 
 test("lists open bugs by priority, each with its link", async () => {
   await insertItem(database, projectId, { title: "Typo", priority: "p3" });
   await insertItem(database, projectId, { title: "Fixed", status: "resolved" });
-  const urgentId = await insertItem(database, projectId, { priority: "p0", severity: "critical" });
+  const urgentId = await insertItem(database, projectId, {
+    priority: "p0",
+    severity: "critical",
+  });
 
   const { status } = (await readProject()).widgets;
 
-  expect(getHeadline(status)).toMatchObject({ value: "2", footnote: "1 critical · 0 staged" });
-  expect(status.rows).toMatchObject([{ url: `fixfinch://item/${urgentId}` }, { title: "Typo" }]);
+  expect(getHeadline(status)).toMatchObject({
+    value: "2",
+    footnote: "1 critical · 0 staged",
+  });
+  expect(status.rows).toMatchObject([
+    { url: `fixfinch://item/${urgentId}` },
+    { title: "Typo" },
+  ]);
 });
 
 test("leaves a won’t-fix item out of the staged widget", async () => {
@@ -89,23 +110,33 @@ test.each([
   ["2027-01-11", "1", "day to go"],
   ["2027-01-12", "Today", "Jan 12"],
   ["2027-03-01", "Jan 12", "overdue"],
-])("the countdown to January 12 is right on %s without the app", async (date, value, caption) => {
-  await insertRelease(database, projectId, { targetDate: "2027-01-12" });
+])(
+  "the countdown to January 12 is right on %s without the app",
+  async (date, value, caption) => {
+    await insertRelease(database, projectId, { targetDate: "2027-01-12" });
 
-  expect(getHeadline((await readProject()).widgets.countdown, date)).toMatchObject({ value, caption });
-});
+    expect(
+      getHeadline((await readProject()).widgets.countdown, date),
+    ).toMatchObject({ value, caption });
+  },
+);
 
 test("a distant countdown falls back to its date instead of a wrong count", async () => {
   await insertRelease(database, projectId, { targetDate: "2027-12-01" });
 
-  expect(getHeadline((await readProject()).widgets.countdown, "2027-08-01")?.value).toBe("Dec 1");
+  expect(
+    getHeadline((await readProject()).widgets.countdown, "2027-08-01")?.value,
+  ).toBe("Dec 1");
 });
 
 test("says that there is no store data instead of reporting zero", async () => {
   const { widgets, answers } = await readProject();
 
   for (const widget of [widgets.rating, widgets.reviews, widgets.downloads]) {
-    expect(getHeadline(widget)).toMatchObject({ value: "–", caption: "No data yet" });
+    expect(getHeadline(widget)).toMatchObject({
+      value: "–",
+      caption: "No data yet",
+    });
   }
   expect(answers).toEqual({
     downloads: "There’s no download data for Tide Log yet.",
@@ -122,18 +153,33 @@ test("reports a week of first downloads with its last day", async () => {
 
   const { widgets, answers } = await readProject();
 
-  expect(getHeadline(widgets.downloads)).toMatchObject({ value: "70", footnote: "Through Jan 8" });
-  expect(answers.downloads).toBe("Tide Log had 70 downloads in the 7 days to January 8, 2027.");
+  expect(getHeadline(widgets.downloads)).toMatchObject({
+    value: "70",
+    footnote: "Through Jan 8",
+  });
+  expect(answers.downloads).toBe(
+    "Tide Log had 70 downloads in the 7 days to January 8, 2027.",
+  );
 });
 
 test("tells a day without a report from a day without downloads", async () => {
-  await insertSalesReports(database, ["2027-01-08"], [{ productType: "7F", units: 5 }]);
+  await insertSalesReports(
+    database,
+    ["2027-01-08"],
+    [{ productType: "7F", units: 5 }],
+  );
 
-  expect((await readProject()).widgets.downloads.bars.slice(-2)).toEqual([null, 0]);
+  expect((await readProject()).widgets.downloads.bars.slice(-2)).toEqual([
+    null,
+    0,
+  ]);
 });
 
 test("reports a crash rate of zero as zero", async () => {
-  await insertAnalyticsDays(database, projectId, WEEK_DATES, { sessions: 100, crashes: 0 });
+  await insertAnalyticsDays(database, projectId, WEEK_DATES, {
+    sessions: 100,
+    crashes: 0,
+  });
 
   expect((await readProject()).answers.crashRate).toMatch(/Tide Log is 0%/);
 });
@@ -146,7 +192,9 @@ test.each([
   await insertReview(4);
   await insertReview(5);
 
-  expect(getHeadline((await readProject()).widgets.rating, date)).toMatchObject({ value: "4.5", footnote });
+  expect(getHeadline((await readProject()).widgets.rating, date)).toMatchObject(
+    { value: "4.5", footnote },
+  );
 });
 
 test("counts the rating's age from a refresh that found nothing new", async () => {

@@ -15,7 +15,12 @@ async function createIndexedDevice() {
   const itemId = await insertItem(database, projectId, { tags: ["widget"] });
 
   const createIndexer = (deviceId = database.deviceId) =>
-    new SearchIndexer({ ...database, deviceId }, system.searchIndex, services.storage, createI18n());
+    new SearchIndexer(
+      { ...database, deviceId },
+      system.searchIndex,
+      services.storage,
+      createI18n(),
+    );
   const indexer = createIndexer();
   database.subscribe(commit => indexer.recordCommit(commit));
   await indexer.updateIndex();
@@ -28,7 +33,8 @@ async function createIndexedDevice() {
     indexer,
     createIndexer,
     putEntries: jest.spyOn(system.searchIndex, "putEntries"),
-    getTitles: () => [...system.searchEntries.values()].map(entry => entry.title).sort(),
+    getTitles: () =>
+      [...system.searchEntries.values()].map(entry => entry.title).sort(),
   };
 }
 
@@ -42,8 +48,12 @@ test("indexes a bug with its link, project, status and tags", async () => {
 });
 
 test("sends only the changed item", async () => {
-  const { database, projectId, indexer, putEntries } = await createIndexedDevice();
-  await insertItem(database, projectId, { kind: "feature", title: "Moon phases" });
+  const { database, projectId, indexer, putEntries } =
+    await createIndexedDevice();
+  await insertItem(database, projectId, {
+    kind: "feature",
+    title: "Moon phases",
+  });
 
   await indexer.updateIndex();
 
@@ -52,7 +62,9 @@ test("sends only the changed item", async () => {
 
 test("removes a bug that became an idea", async () => {
   const { database, itemId, indexer, getTitles } = await createIndexedDevice();
-  await writeRecords(database, writer => writer.update("item", [itemId], { kind: "idea" }));
+  await writeRecords(database, writer =>
+    writer.update("item", [itemId], { kind: "idea" }),
+  );
 
   await indexer.updateIndex();
 
@@ -60,16 +72,22 @@ test("removes a bug that became an idea", async () => {
 });
 
 test("updates a project's items when it is renamed", async () => {
-  const { system, database, projectId, itemId, indexer } = await createIndexedDevice();
-  await writeRecords(database, writer => writer.update("project", [projectId], { name: "Tides" }));
+  const { system, database, projectId, itemId, indexer } =
+    await createIndexedDevice();
+  await writeRecords(database, writer =>
+    writer.update("project", [projectId], { name: "Tides" }),
+  );
 
   await indexer.updateIndex();
 
-  expect(system.searchEntries.get(`fixfinch://item/${itemId}`)?.description).toMatch(/^Tides ·/);
+  expect(
+    system.searchEntries.get(`fixfinch://item/${itemId}`)?.description,
+  ).toMatch(/^Tides ·/);
 });
 
 test("removes a deleted project with its items", async () => {
-  const { database, projectId, indexer, getTitles } = await createIndexedDevice();
+  const { database, projectId, indexer, getTitles } =
+    await createIndexedDevice();
   await writeRecords(database, writer => writer.delete("project", [projectId]));
 
   await indexer.updateIndex();
@@ -86,7 +104,8 @@ test("sends nothing at a launch when the index is current", async () => {
 });
 
 test("catches up at a launch when the app was killed before an update", async () => {
-  const { database, itemId, createIndexer, getTitles } = await createIndexedDevice();
+  const { database, itemId, createIndexer, getTitles } =
+    await createIndexedDevice();
   await writeRecords(database, writer => writer.delete("item", [itemId]));
 
   await createIndexer().updateIndex();
@@ -104,7 +123,8 @@ test("rebuilds on a device that was restored from a backup", async () => {
 });
 
 test("loses no change when the system refuses an update", async () => {
-  const { database, projectId, indexer, putEntries, getTitles } = await createIndexedDevice();
+  const { database, projectId, indexer, putEntries, getTitles } =
+    await createIndexedDevice();
   await insertItem(database, projectId, { title: "Map is blank" });
   putEntries.mockRejectedValueOnce(new Error("The index is unavailable"));
   await expect(indexer.updateIndex()).rejects.toThrow();

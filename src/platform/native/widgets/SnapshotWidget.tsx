@@ -130,8 +130,14 @@ export function SnapshotWidget({
   );
 }
 
-const EMPTY_FRAME_STYLE = { alignItems: "center", justifyContent: "center" } as const;
-const MESSAGE_STYLE = { ...TYPOGRAPHY.labelMedium, textAlign: "center" } as const;
+const EMPTY_FRAME_STYLE = {
+  alignItems: "center",
+  justifyContent: "center",
+} as const;
+const MESSAGE_STYLE = {
+  ...TYPOGRAPHY.labelMedium,
+  textAlign: "center",
+} as const;
 
 export function EmptyWidget({
   message,
@@ -151,7 +157,8 @@ export function EmptyWidget({
       <TextWidget
         text={message}
         style={{
-          ...MESSAGE_STYLE, color: colors.textMuted
+          ...MESSAGE_STYLE,
+          color: colors.textMuted,
         }}
       />
     </FlexWidget>

@@ -3,7 +3,8 @@ import type { ReactElement } from "react";
 import {
   FlexWidget,
   TextWidget,
-  type FlexWidgetStyle, type HexColor,
+  type FlexWidgetStyle,
+  type HexColor,
 } from "react-native-android-widget";
 import { SPACING, TYPOGRAPHY, type ColorName } from "../../../theme/tokens";
 import type {
@@ -173,14 +174,19 @@ interface RowListProps {
 
 export function RowList({ rows, colors, width }: RowListProps): ReactElement {
   return (
-    <FlexWidget style={{ width, flexGap: DIVIDER_HEIGHT, flexGapColor: colors.border }}>
+    <FlexWidget
+      style={{ width, flexGap: DIVIDER_HEIGHT, flexGapColor: colors.border }}>
       {rows.map((row, index) => (
         <FlexWidget
           key={index}
           clickAction="OPEN_URI"
           clickActionData={{ uri: row.url }}
           accessibilityLabel={`${row.title}, ${row.detail}`}
-          style={{ width, height: ROW_HEIGHT - DIVIDER_HEIGHT, ...STYLES.centered }}>
+          style={{
+            width,
+            height: ROW_HEIGHT - DIVIDER_HEIGHT,
+            ...STYLES.centered,
+          }}>
           <WidgetText
             text={row.title}
             variant="labelMedium"
