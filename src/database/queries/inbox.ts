@@ -1,0 +1,189 @@
+// The Inbox is derived from synced records alone, never from a clock, so every device shows the same.
+import {
+  and,
+  count,
+  countDistinct,
+  desc,
+  eq,
+  gte,
+  isNull,
+  min,
+  or,
+  sql,
+  type SQL,
+} from "drizzle-orm";
+import {
+  compareNewestFirst,
+  createReviewEntry,
+  type FeedbackCursor,
+  type FeedbackEntry,
+  type ReviewEntry,
+} from "../../domain/feedbackEntry";
+import { FIRST_IMPORT_DAY_COUNT, type InboxFilter } from "../../domain/inbox";
+import type { RecordType } from "../../domain/records";
+import type { PageRequest, SqlHandle } from "../database";
+import { betaFeedback, reviews } from "../schema/store";
+import { items, projects } from "../schema/tracker";
+import { triageEntries } from "../schema/triage";
+import { readBetaGroups } from "./betaGroups";
+import {
+  BETA_SOURCE_REF,
+  followsCursor,
+  isUndismissed,
+  ON_BETA_TRIAGE,
+  ON_LINKED_ITEM,
+  ON_REVIEW_TRIAGE,
+  TRIAGE_RECORD_TYPES,
+} from "./feedbackSql";
+import {
+  countFixedReviews,
+  readFixedReviews,
+  readRegressions,
+} from "./shippedFeedback";
+
+export const INBOX_RECORD_TYPES: RecordType[] = [
+  "project",
+  "review",
+  "betaFeedback",
+  ...TRIAGE_RECORD_TYPES,
+];
+
+const DAY_MS = 24 * 3_600_000;
+
+type Page = PageRequest<FeedbackCursor>;
+
+/**
+ * Matches feedback that is neither linked nor dismissed, nor old at its project's
+ * first import. The oldest `updatedAt` dates that import, because a refresh
+ * rewrites only the records that changed.
+ */
+async function buildUntriagedCondition(
+  handle: SqlHandle,
+  table: typeof reviews | typeof betaFeedback,
+): Promise<SQL | undefined> {
+  const imports = await handle
+    .select({ projectId: projects.id, importedAt: min(table.updatedAt) })
+    .from(projects)
+    .innerJoin(table, eq(table.projectId, projects.id))
+    .groupBy(projects.id);
+  const recentConditions = imports.map(({ projectId, importedAt }) => {
+    const cutoff = new Date(
+      Date.parse(String(importedAt)) - FIRST_IMPORT_DAY_COUNT * DAY_MS,
+    );
+    return and(
+      eq(table.projectId, projectId),
+      gte(table.createdDate, cutoff.toISOString()),
+    );
+  });
+  return and(
+    or(...recentConditions) ?? sql`false`,
+    isNull(items.id),
+    isUndismissed(table.createdDate),
+  );
+}
+
+async function buildNewReviewCondition(
+  handle: SqlHandle,
+): Promise<SQL | undefined> {
+  return and(
+    eq(reviews.responseState, "none"),
+    await buildUntriagedCondition(handle, reviews),
+  );
+}
+
+async function readNewReviews(
+  handle: SqlHandle,
+  { after, limit }: Page,
+): Promise<ReviewEntry[]> {
+  const isNew = await buildNewReviewCondition(handle);
+  const rows = await handle
+    .select({ review: reviews })
+    .from(reviews)
+    .leftJoin(triageEntries, ON_REVIEW_TRIAGE)
+    .leftJoin(items, ON_LINKED_ITEM)
+    .where(and(isNew, followsCursor(reviews.createdDate, reviews.id, after)))
+    .orderBy(desc(reviews.createdDate), desc(reviews.id))
+    .limit(limit);
+  return rows.map(createReviewEntry);
+}
+
+async function readBetaEntries(
+  handle: SqlHandle,
+  page: Page,
+): Promise<FeedbackEntry[]> {
+  const having = await buildUntriagedCondition(handle, betaFeedback);
+  const rows = await readBetaGroups(handle, { having }, page);
+  const regressions = await readRegressions(handle);
+  return [
+    ...rows,
+    ...regressions.filter(
+      entry => !page.after || compareNewestFirst(page.after, entry) < 0,
+    ),
+  ];
+}
+
+export async function readInboxPage(
+  handle: SqlHandle,
+  filter: InboxFilter,
+  page: Page,
+): Promise<FeedbackEntry[]> {
+  const readers = {
+    reviews: readNewReviews,
+    beta: readBetaEntries,
+    fixed: readFixedReviews,
+  };
+  const pages = await Promise.all(
+    (filter === "all" ? Object.values(readers) : [readers[filter]]).map(
+      (read): Promise<FeedbackEntry[]> => read(handle, page),
+    ),
+  );
+  return pages.flat().sort(compareNewestFirst).slice(0, page.limit);
+}
+
+async function countNewReviews(handle: SqlHandle): Promise<number> {
+  const [row] = await handle
+    .select({ count: count() })
+    .from(reviews)
+    .leftJoin(triageEntries, ON_REVIEW_TRIAGE)
+    .leftJoin(items, ON_LINKED_ITEM)
+    .where(await buildNewReviewCondition(handle));
+  return row?.count ?? 0;
+}
+
+async function countBetaEntries(handle: SqlHandle): Promise<number> {
+  const [row] = await handle
+    .select({
+      count: countDistinct(
+        sql`${betaFeedback.projectId} || ${BETA_SOURCE_REF}`,
+      ),
+    })
+    .from(betaFeedback)
+    .leftJoin(triageEntries, ON_BETA_TRIAGE)
+    .leftJoin(items, ON_LINKED_ITEM)
+    .where(await buildUntriagedCondition(handle, betaFeedback));
+  const regressions = await readRegressions(handle);
+  return (row?.count ?? 0) + regressions.length;
+}
+
+export type InboxCounts = Record<InboxFilter, number>;
+
+export async function countInboxEntries(
+  handle: SqlHandle,
+): Promise<InboxCounts> {
+  const counts = {
+    reviews: await countNewReviews(handle),
+    beta: await countBetaEntries(handle),
+    fixed: await countFixedReviews(handle),
+  };
+  return { ...counts, all: counts.reviews + counts.beta + counts.fixed };
+}
+
+/** False until the first review or beta report is imported or synced. */
+export async function hasAnyFeedback(handle: SqlHandle): Promise<boolean> {
+  const rows = await handle
+    .select({ id: reviews.id })
+    .from(reviews)
+    .unionAll(handle.select({ id: betaFeedback.id }).from(betaFeedback))
+    .limit(1);
+  return rows.length > 0;
+}

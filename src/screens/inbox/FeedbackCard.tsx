@@ -1,0 +1,104 @@
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { AssetGallery } from "../../components/assets/AssetGallery";
+import { IconButton } from "../../components/Button";
+import { Card, CARD_PADDING } from "../../components/Card";
+import { Chip, ChipGroup } from "../../components/Chip";
+import { Column, Row } from "../../components/Stack";
+import { Touchable } from "../../components/Touchable";
+import type { FeedbackEntry } from "../../domain/feedbackEntry";
+import type { Project } from "../../domain/records";
+import { SPACING } from "../../theme/tokens";
+import { BetaSummary } from "../beta/BetaSummary";
+import { ReviewSummary } from "../reviews/ReviewSummary";
+import { useEntryActions } from "./useEntryActions";
+
+interface FeedbackCardProps {
+  entry: FeedbackEntry;
+  /** For a list that mixes projects. */
+  project?: Project;
+  isDismissible?: boolean;
+  isSelected: boolean;
+  onOpen(entry: FeedbackEntry): void;
+}
+
+function ActionChips({
+  entry,
+  isDismissible,
+}: Pick<FeedbackCardProps, "entry" | "isDismissible">): ReactNode {
+  const { t } = useTranslation();
+  const { main, other, dismissEntry, openMenu, sheet } = useEntryActions(entry);
+  // Only Reply and File bug are short enough to share a line with Dismiss.
+  const isNewReview = "review" in entry && !entry.fix;
+  const chipCount = isDismissible && !isNewReview ? 1 : main.length;
+  return (
+    <Row style={styles.actions}>
+      <Column grows>
+        <ChipGroup>
+          {main.slice(0, chipCount).map(({ isEmphasized, ...action }) => (
+            <Chip key={action.label} {...action} isSelected={isEmphasized} />
+          ))}
+          {isDismissible && (
+            <Chip label={t("inbox.action.dismiss")} onPress={dismissEntry} />
+          )}
+        </ChipGroup>
+      </Column>
+      {isDismissible && (
+        <IconButton
+          variant="plain"
+          icon="ellipsis"
+          label={t("common.more")}
+          onPress={() => openMenu([...main.slice(chipCount), ...other])}
+        />
+      )}
+      {sheet}
+    </Row>
+  );
+}
+
+function FeedbackCardContent({
+  entry,
+  project,
+  isDismissible,
+  isSelected,
+  onOpen,
+}: FeedbackCardProps): ReactNode {
+  const screenshots = "group" in entry ? entry.group.report.screenshots : [];
+  return (
+    <Card isSelected={isSelected} style={styles.card}>
+      <Touchable
+        aria-selected={isSelected}
+        onPress={() => onOpen(entry)}
+        style={styles.summary}>
+        {"review" in entry ? (
+          <ReviewSummary entry={entry} project={project} />
+        ) : (
+          <BetaSummary entry={entry} project={project} />
+        )}
+      </Touchable>
+      {screenshots.length > 0 && (
+        <View style={styles.screenshots}>
+          <AssetGallery assets={screenshots} tileWidth={56} tileHeight={88} />
+        </View>
+      )}
+      {/* The list recycles cards; the key keeps an open sheet from passing to another entry. */}
+      <ActionChips key={entry.id} entry={entry} isDismissible={isDismissible} />
+    </Card>
+  );
+}
+
+/** Memoized, so that triaging one entry renders no other card again. */
+export const FeedbackCard = memo(FeedbackCardContent);
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, marginBottom: SPACING.md },
+  summary: { padding: CARD_PADDING, paddingBottom: 6 },
+  screenshots: { paddingHorizontal: CARD_PADDING, paddingVertical: SPACING.xs },
+  actions: {
+    alignItems: "flex-start",
+    paddingLeft: CARD_PADDING,
+    paddingRight: SPACING.xs,
+    paddingBottom: 10,
+  },
+});

@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "../../components/AppText";
+import { ProjectIcon } from "../../components/ProjectIcon";
+import { Column, Row } from "../../components/Stack";
+import type { Project } from "../../domain/records";
+import { useFormatters } from "../../state/contexts";
+import { joinDetails } from "./joinDetails";
+
+interface SummaryLayoutProps {
+  /** For a list that mixes projects. */
+  project?: Project;
+  origin: string;
+  date: string;
+  /** Replaces the age. */
+  badge?: ReactNode;
+  title: string;
+  titleAccessory: ReactNode;
+  text: string;
+}
+
+/** The three lines that every feedback card has. */
+export function SummaryLayout({
+  project,
+  origin,
+  date,
+  badge,
+  title,
+  titleAccessory,
+  text,
+}: SummaryLayoutProps): ReactNode {
+  const { formatAge } = useFormatters();
+  return (
+    <Column gap="sm">
+      <Row gap="sm">
+        {project && <ProjectIcon project={project} size={22} />}
+        <AppText variant="label" color="textMuted" grows numberOfLines={2}>
+          {joinDetails(project?.name, origin)}
+        </AppText>
+        {badge || (
+          <AppText variant="label" color="textMuted">
+            {formatAge(date)}
+          </AppText>
+        )}
+      </Row>
+      <Row gap="md" style={styles.titleLine}>
+        <AppText variant="bodyMedium" grows numberOfLines={3}>
+          {title}
+        </AppText>
+        <Row style={styles.accessory}>{titleAccessory}</Row>
+      </Row>
+      {text !== "" && (
+        <AppText variant="label" color="textMuted" numberOfLines={3}>
+          {text}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleLine: { alignItems: "flex-start" },
+  accessory: { minHeight: 22, maxWidth: "50%" },
+});

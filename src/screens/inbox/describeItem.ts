@@ -1,0 +1,11 @@
+import type { TFunction } from "i18next";
+import type { LinkedItem } from "../../domain/feedback";
+import { joinDetails } from "./joinDetails";
+
+/** "Bug · In progress" */
+export function describeItem(t: TFunction, item: LinkedItem): string {
+  return joinDetails(
+    t(`common.kind.${item.kind}`),
+    t(`common.status.${item.status}`),
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { AppText } from "../../components/AppText";
+import { Card } from "../../components/Card";
+import { Row } from "../../components/Stack";
+import { Stars } from "../../components/Stars";
+import type { Review } from "../../domain/records";
+import { getTerritoryName } from "../../i18n/territories";
+import { useFormatters } from "../../state/contexts";
+import { SPACING } from "../../theme/tokens";
+import { joinDetails } from "../inbox/joinDetails";
+
+/** The whole review. Its text is selectable, so that the system can translate it. */
+export function ReviewText({
+  review,
+  isCompact,
+}: {
+  review: Review;
+  isCompact?: boolean;
+}): ReactNode {
+  const { i18n } = useTranslation();
+  const { formatDate } = useFormatters();
+  return (
+    <Card style={styles.card}>
+      <Row gap="sm" wraps style={styles.heading}>
+        <Stars rating={review.rating} size={isCompact ? 12 : 15} />
+        <AppText variant="label" color="textMuted">
+          {formatDate(review.createdDate)}
+        </AppText>
+      </Row>
+      {review.title !== "" && (
+        <AppText
+          role="heading"
+          variant={isCompact ? "bodyMedium" : "title"}
+          selectable>
+          {review.title}
+        </AppText>
+      )}
+      {review.body !== "" && (
+        <AppText variant={isCompact ? "label" : "body"} selectable>
+          {review.body}
+        </AppText>
+      )}
+      <AppText variant="label" color="textMuted">
+        {joinDetails(
+          review.nickname,
+          getTerritoryName(review.territory, i18n.language),
+        )}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+  heading: { justifyContent: "space-between" },
+});
