@@ -126,7 +126,7 @@ export function createPageResponse(
           included.set(`${target.type}/${target.id}`, target);
         }
       }
-      return { ...resource, relationships };
+      return query.include ? { ...resource, relationships } : resource;
     });
 
   const self = STORE_ORIGIN + path;
