@@ -8,17 +8,12 @@ import type { StoredRecord } from "../src/domain/records";
 import type { UserRecordType } from "../src/domain/recordSchemas";
 import { applyImport } from "../src/importExport/applyImport";
 import { exportProjects } from "../src/importExport/exportProjects";
+import { previewSession, startImportSession } from "../src/importExport/importSession";
 import { openImportFile } from "../src/importExport/openImportFile";
-import { previewImport } from "../src/importExport/previewImport";
 import { createCheckpoint } from "../src/importExport/task";
-import { buildTrackerBatch } from "../src/importExport/trackers/buildTrackerBatch";
-import { convertTable } from "../src/importExport/trackers/convertTable";
-import { suggestMapping } from "../src/importExport/trackers/tableMapping";
 import type { Services } from "../src/platform/services";
 import { createTestServices } from "./createTestServices";
 import { createTestClock } from "./testClock";
-
-export const TARGET_PROJECT_ID = "11111111-1111-4111-8111-111111111111";
 
 export type ImportExportDevice = Awaited<
   ReturnType<typeof createImportExportDevice>
@@ -39,38 +34,24 @@ export async function createImportExportDevice(
       Promise.reject(new Error("The device is offline")),
   };
 
-  async function openFile(fileName: string, content: Uint8Array | string) {
+  function pickFile(fileName: string, content: Uint8Array | string) {
     const bytes = typeof content === "string" ? strToU8(content) : content;
-    const file = await createPickedFile(files, fileName, bytes);
+    return createPickedFile(files, fileName, bytes);
+  }
+
+  async function openFile(fileName: string, content: Uint8Array | string) {
+    const file = await pickFile(fileName, content);
     return openImportFile(dependencies, file, createCheckpoint());
   }
 
   async function previewFile(fileName: string, content: Uint8Array | string) {
+    const file = await pickFile(fileName, content);
     const checkpoint = createCheckpoint();
-    const source = await openFile(fileName, content);
-    if (source.format === "fixfinch") {
-      return previewImport(dependencies, source.batch, checkpoint);
-    }
-    const trackerFile =
-      source.format === "gitHub"
-        ? source.trackerFile
-        : await convertTable(
-            source.table,
-            suggestMapping(source.table),
-            checkpoint,
-          );
-    const hasProject = (await readAll("project")).length > 0;
-    const batch = await buildTrackerBatch(
-      database,
-      trackerFile,
-      {
-        projectId: TARGET_PROJECT_ID,
-        newProjectName: hasProject ? undefined : "Imported",
-        defaultKind: "bug",
-      },
-      checkpoint,
-    );
-    return previewImport(dependencies, batch, checkpoint);
+    const session = await startImportSession(dependencies, file, checkpoint);
+    const { preview } = session.preview
+      ? session
+      : await previewSession(dependencies, session, checkpoint);
+    return preview!;
   }
 
   async function readAll<Type extends UserRecordType>(type: Type) {

@@ -51,6 +51,7 @@ export interface MissingFile {
 
 export interface ExportResult {
   path: string;
+  fileName: string;
   sizeBytes: number;
   projectCount: number;
   itemCount: number;
@@ -192,9 +193,11 @@ export async function exportProjects(
   ]
     .filter(Boolean)
     .join("-");
-  const path = `${TEMPORARY_DIRECTORY}/${createUuid()}/${archiveName}.zip`;
+  const fileName = `${archiveName}.zip`;
+  const path = `${TEMPORARY_DIRECTORY}/${createUuid()}/${fileName}`;
   const result: ExportResult = {
     path,
+    fileName,
     sizeBytes: 0,
     projectCount: projects.length,
     itemCount: 0,

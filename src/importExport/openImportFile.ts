@@ -9,12 +9,13 @@ import { readExportArchive } from "./readExportArchive";
 import type { Checkpoint } from "./task";
 import { parseGitHubIssues } from "./trackers/gitHubIssues";
 import { parseTable, type Table } from "./trackers/parseTable";
+import { suggestMapping, type TableMapping } from "./trackers/tableMapping";
 import type { TrackerFile } from "./trackers/trackerIssue";
 
 export type ImportSource =
   | { format: "fixfinch"; batch: ImportBatch }
   | { format: "gitHub"; trackerFile: TrackerFile }
-  | { format: "table"; table: Table };
+  | { format: "table"; table: Table; mapping: TableMapping };
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const WORKBOOK_NAME = /\.(xlsx?|numbers|ods)$/i;
@@ -61,5 +62,6 @@ export async function openImportFile(
     const trackerFile = await parseGitHubIssues(text, checkpoint);
     return { format: "gitHub", trackerFile };
   }
-  return { format: "table", table: parseTable(text) };
+  const table = parseTable(text);
+  return { format: "table", table, mapping: suggestMapping(table) };
 }

@@ -54,6 +54,9 @@ function toOriginalOffset(text: string, foldedOffset: number): number {
 
 /** One line of `text` around its first match, or undefined without a match. */
 export function findExcerpt(text: string, terms: string[]): string | undefined {
+  if (terms.length === 0) {
+    return undefined;
+  }
   const line = text.replace(/\s+/g, " ").trim();
   const foldedLine = foldText(line);
   const offsets = terms
@@ -69,4 +72,9 @@ export function findExcerpt(text: string, terms: string[]): string | undefined {
   // The cut can fall inside a word or a surrogate pair.
   const excerpt = start > 0 ? `…${lead.replace(/^\S* /, "")}` : lead;
   return removeUnstorableText(excerpt + rest);
+}
+
+export function findTermsOutside(text: string, terms: string[]): string[] {
+  const foldedText = foldText(text);
+  return terms.filter(term => !foldedText.includes(term));
 }

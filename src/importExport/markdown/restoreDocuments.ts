@@ -183,7 +183,7 @@ export function restoreItem(source: RestoreDocument, projectId: string): void {
     if (name === "comment") {
       batch.addRecord("comment", {
         id: attributes.id ?? deriveRecordId(itemId, "comment", numberKey(text)),
-        label,
+        label: text || label,
         updatedAt: attributes.updatedAt,
         fields: { itemId, body: text, createdAt: attributes.createdAt },
         defaults: { createdAt: now },

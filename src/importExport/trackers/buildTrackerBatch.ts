@@ -131,7 +131,7 @@ function addComments(
     const time = Date.parse(comment.createdAt ?? issue.createdAt ?? now);
     batch.addRecord("comment", {
       id: deriveRecordId(itemId, "comment", numberKey(comment.key)),
-      label: issue.title,
+      label: comment.body || issue.title,
       rowNumber: issue.rowNumber,
       updatedAt: issue.updatedAt,
       fields: { itemId, body: comment.body },

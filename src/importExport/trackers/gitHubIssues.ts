@@ -9,6 +9,9 @@ import { parseDate } from "./parseDate";
 import type { TrackerFile, TrackerIssue } from "./trackerIssue";
 import { findInLabels, findKind, findPriority, findStatus } from "./vocabulary";
 
+export const GITHUB_EXPORT_COMMAND =
+  "gh issue list --state all --limit 10000 --json number,title,body,state,stateReason,labels,milestone,comments,createdAt,updatedAt,url > issues.json";
+
 const text = z.string().nullish();
 const time = z
   .string()

@@ -118,8 +118,8 @@ export function inspectDateOrder(values: string[]): DateOrderEvidence {
     }
     if (Math.max(first, second) > 12) {
       provenOrders.add(first > second ? "dayFirst" : "monthFirst");
-    } else {
-      ambiguousValue ??= value;
+    } else if (!ambiguousValue && parseDate(value, "dayFirst")) {
+      ambiguousValue = value;
     }
   }
   const [order] = provenOrders;

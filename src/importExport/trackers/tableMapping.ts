@@ -25,6 +25,9 @@ export type ColumnField = (typeof COLUMN_FIELDS)[number];
 
 const MULTI_COLUMN_FIELDS: ColumnField[] = ["tags", "comments", "detail"];
 
+/** A column with more distinct values holds something other than statuses. */
+export const MAX_STATUS_COUNT = 100;
+
 /** The user's choices, on top of what the file's own names say. */
 export interface TableMapping {
   /** For each column, its field, or null to leave it out. */
@@ -154,7 +157,7 @@ export function resolveDateOrder(
     : { order: dateOrder, ambiguousValue };
 }
 
-export type MappingQuestion = "title" | "statuses" | "dateOrder";
+export type MappingQuestion = "title" | "statusColumn" | "statuses" | "dateOrder";
 
 /** What the user still has to answer before the table can be converted. */
 export function findOpenQuestion(
@@ -164,9 +167,24 @@ export function findOpenQuestion(
   if (!mapping.columns.includes("title")) {
     return "title";
   }
-  if (listStatusValues(table, mapping).some(value => !value.status)) {
+  const statusValues = listStatusValues(table, mapping);
+  if (statusValues.length > MAX_STATUS_COUNT) {
+    return "statusColumn";
+  }
+  if (statusValues.some(value => !value.status)) {
     return "statuses";
   }
   const { order, ambiguousValue } = resolveDateOrder(table, mapping);
   return ambiguousValue && !order ? "dateOrder" : undefined;
+}
+
+/** True when there is an open question, or a spreadsheet's column whose meaning was not recognized. */
+export function needsMappingReview(
+  table: Table,
+  mapping: TableMapping,
+): boolean {
+  return (
+    (table.dialect === "spreadsheet" && mapping.columns.includes("detail")) ||
+    findOpenQuestion(table, mapping) !== undefined
+  );
 }
