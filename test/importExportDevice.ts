@@ -8,7 +8,10 @@ import type { StoredRecord } from "../src/domain/records";
 import type { UserRecordType } from "../src/domain/recordSchemas";
 import { applyImport } from "../src/importExport/applyImport";
 import { exportProjects } from "../src/importExport/exportProjects";
-import { previewSession, startImportSession } from "../src/importExport/importSession";
+import {
+  previewSession,
+  startImportSession,
+} from "../src/importExport/importSession";
 import { openImportFile } from "../src/importExport/openImportFile";
 import { createCheckpoint } from "../src/importExport/task";
 import type { Services } from "../src/platform/services";

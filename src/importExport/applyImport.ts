@@ -46,6 +46,7 @@ export async function applyImport(
   options: TaskOptions & { overwritesNewer?: boolean } = {},
 ): Promise<ImportResult> {
   const checkpoint = createCheckpoint(options);
+  await checkpoint(0);
   const newAssets = await findNewAssets(files, batch);
   const assetShare = newAssets.size > 0 ? 0.5 : 0;
   const replacedOutcomes: Outcome[] = options.overwritesNewer

@@ -181,6 +181,7 @@ export async function exportProjects(
 ): Promise<ExportResult> {
   const { database, files } = dependencies;
   const checkpoint = createCheckpoint(options);
+  await checkpoint(0);
   const projects = await readProjectContents(
     database.reader,
     options.projectId,

@@ -25,10 +25,19 @@ export interface ImportSession {
   /** Missing while the table's mapping is being edited. */
   preview?: ImportPreview;
   /** Set with the preview of a tracker's file. */
-  target?: { projectId: string; newProjectName: string; usesDefaultKind: boolean };
+  target?: {
+    projectId: string;
+    newProjectName: string;
+    usesDefaultKind: boolean;
+  };
 }
 
-export type ImportFormat = "fixfinch" | "gitHub" | "linear" | "jira" | "spreadsheet";
+export type ImportFormat =
+  | "fixfinch"
+  | "gitHub"
+  | "linear"
+  | "jira"
+  | "spreadsheet";
 
 export function getImportFormat(source: ImportSource): ImportFormat {
   return source.format === "table" ? source.table.dialect : source.format;
@@ -55,7 +64,8 @@ export async function previewSession(
           source.mapping,
           scaleCheckpoint(checkpoint, 0, 0.3),
         );
-  const newProjectName = file.projectName ?? fileName.replace(/(.)\.\w+$/, "$1");
+  const newProjectName =
+    file.projectName ?? fileName.replace(/(.)\.\w+$/, "$1");
   const projectId =
     session.projectId ??
     (await findTargetProjectId(database.reader, file.issues, newProjectName)) ??
@@ -88,6 +98,7 @@ export async function startImportSession(
   file: PickedFile,
   checkpoint: Checkpoint,
 ): Promise<ImportSession> {
+  await checkpoint(0);
   const source = await openImportFile(
     dependencies,
     file,

@@ -1,6 +1,4 @@
-import {
-  createImportExportDevice,
-} from "../../../test/importExportDevice";
+import { createImportExportDevice } from "../../../test/importExportDevice";
 import { insertProject } from "../../../test/insertRecords";
 import { writeRecords } from "../../database/writeRecords";
 import { createCheckpoint } from "../task";

@@ -157,7 +157,11 @@ export function resolveDateOrder(
     : { order: dateOrder, ambiguousValue };
 }
 
-export type MappingQuestion = "title" | "statusColumn" | "statuses" | "dateOrder";
+export type MappingQuestion =
+  | "title"
+  | "statusColumn"
+  | "statuses"
+  | "dateOrder";
 
 /** What the user still has to answer before the table can be converted. */
 export function findOpenQuestion(

@@ -4,7 +4,6 @@ import { Button } from "../../components/Button";
 import { RowGroup } from "../../components/Card";
 import { ListRow, type ListRowProps } from "../../components/ListRow";
 
-
 const ADDED_ROW_COUNT = 25;
 
 /** A `RowGroup` that renders a long list a part at a time. */

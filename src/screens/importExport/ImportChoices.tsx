@@ -61,7 +61,9 @@ export function ImportChoices({
             iconColor: KIND_APPEARANCE[kind].iconColor,
           }))}
           value={session.defaultKind}
-          onSelect={defaultKind => flow.showPreview({ ...session, defaultKind })}
+          onSelect={defaultKind =>
+            flow.showPreview({ ...session, defaultKind })
+          }
         />
       )}
       {session.source.format === "table" && (

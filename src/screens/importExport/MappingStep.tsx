@@ -30,7 +30,11 @@ interface MappingProps {
   onChange(mapping: TableMapping): void;
 }
 
-function DateOrderSection({ table, mapping, onChange }: MappingProps): ReactNode {
+function DateOrderSection({
+  table,
+  mapping,
+  onChange,
+}: MappingProps): ReactNode {
   const { t } = useTranslation();
   const { formatLongDate } = useFormatters();
   const { ambiguousValue: value } = resolveDateOrder(table, mapping);
@@ -123,7 +127,9 @@ function ColumnSection({ table, mapping, onChange }: MappingProps): ReactNode {
                 subtitle={shortenText(sampleValue, 22)}
                 options={options}
                 value={mapping.columns[index]}
-                onSelect={field => onChange(assignColumn(mapping, index, field))}
+                onSelect={field =>
+                  onChange(assignColumn(mapping, index, field))
+                }
               />
             ),
         )}

@@ -2,6 +2,9 @@
 export function shortenText(text: string, maxLength = 60): string {
   const characters = [...text.slice(0, 4 * maxLength).replace(/\s+/g, " ")];
   return characters.length > maxLength
-    ? `${characters.slice(0, maxLength - 1).join("").trimEnd()}…`
+    ? `${characters
+        .slice(0, maxLength - 1)
+        .join("")
+        .trimEnd()}…`
     : characters.join("");
 }

@@ -10,7 +10,9 @@ import { useFormatters } from "../../state/contexts";
 export type Problem = ImportNotice<SkipReason | AdjustmentReason>;
 
 /** Returns a function that words why a file or a record was refused or adjusted. */
-export function useProblemMessage(): (problem: Omit<Problem, "label">) => string {
+export function useProblemMessage(): (
+  problem: Omit<Problem, "label">,
+) => string {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   return ({ reason, field, limit, ...details }) => {

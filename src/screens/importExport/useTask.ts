@@ -1,11 +1,8 @@
 import { useEffect, useRef, useState } from "react";
-import {
-  TaskCancelledError,
-  type TaskOptions,
-} from "../../importExport/task";
+import { TaskCancelledError, type TaskOptions } from "../../importExport/task";
 
 export interface Task {
-  /** Null while nothing runs. */
+  /** Null until the operation first reports, so that waiting for a picker shows none, and after its end. */
   progress: number | null;
   /** What the last run threw, unless it was cancelled. */
   error: unknown;
@@ -30,7 +27,6 @@ export function useTask(): Task {
     }
     controller.current = new AbortController();
     setError(undefined);
-    setProgress(0);
     try {
       await operation({
         signal: controller.current.signal,
