@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { CARD_PADDING } from "../../components/Card";
 import { Icon } from "../../components/Icon";
+import { ItemRow } from "../../components/ItemRow";
 import { ProjectIcon } from "../../components/ProjectIcon";
 import { Column, Row } from "../../components/Stack";
 import { Stars } from "../../components/Stars";
@@ -48,7 +49,12 @@ function ResultLayout({
       <Column grows gap="xs">
         <HighlightedText variant="bodyMedium" text={title} terms={terms} />
         {excerpt !== undefined && (
-          <HighlightedText variant="label" text={excerpt} terms={terms} />
+          <HighlightedText
+            variant="label"
+            color="textMuted"
+            text={excerpt}
+            terms={terms}
+          />
         )}
         <Row gap="sm" wraps>
           {children}
@@ -109,6 +115,10 @@ export function SearchResultRow({
     );
   }
   const { item, comment } = result;
+  const openItem = (): void => navigate("ItemDetail", { itemId: item.id });
+  if (terms.length === 0) {
+    return <ItemRow item={item} showsKind onPress={openItem} />;
+  }
   const otherTexts = [
     ...item.tags.map(tag => `#${tag}`),
     item.body,
@@ -129,7 +139,7 @@ export function SearchResultRow({
         comment ? t("data.search.comment") : t(`common.kind.${item.kind}`),
         formatAge((comment ?? item).updatedAt),
       ]}
-      onPress={() => navigate("ItemDetail", { itemId: item.id })}
+      onPress={openItem}
     />
   );
 }

@@ -1,7 +1,16 @@
 import { screen } from "@testing-library/react-native";
 import { insertGeneratedItems } from "../../../dev/sampleData/loadLargeData";
-import { insertComment, insertItem, insertProject } from "../../../test/insertRecords";
-import { createTestDevice, fillField, pressButton, renderApp } from "../../../test/renderApp";
+import {
+  insertComment,
+  insertItem,
+  insertProject,
+} from "../../../test/insertRecords";
+import {
+  createTestDevice,
+  fillField,
+  pressButton,
+  renderApp,
+} from "../../../test/renderApp";
 import { INDEX_BATCH_SIZE } from "../../database/search/indexPendingRecords";
 
 async function createDeviceWithItem() {
@@ -35,9 +44,11 @@ it("opens the record of a result", async () => {
   await fillField("Search", "tide");
   await screen.findByText("1 result");
 
-  await pressButton(/Tide Log.*Project$/);
+  await pressButton("Project");
 
-  expect(await screen.findByRole("button", { name: /^Releases/ })).toBeVisible();
+  expect(
+    await screen.findByRole("button", { name: /^Releases/ }),
+  ).toBeVisible();
 });
 
 it("offers all projects when one has no match", async () => {
@@ -58,5 +69,7 @@ it("works through an index backlog until it finds an old item", async () => {
 
   await fillField("Search", "uber");
 
-  expect(await screen.findByText("1 result", {}, { timeout: 30_000 })).toBeVisible();
+  expect(
+    await screen.findByText("1 result", {}, { timeout: 30_000 }),
+  ).toBeVisible();
 });
