@@ -187,9 +187,7 @@ CREATE TABLE `items` (
 );
 --> statement-breakpoint
 CREATE INDEX `items_unsynced` ON `items` (`sync_state`) WHERE "items"."sync_state" <> 'synced';--> statement-breakpoint
-CREATE INDEX `items_by_updated_at` ON `items` (`project_id`,`kind`,`updated_at`,`id`);--> statement-breakpoint
-CREATE INDEX `items_by_priority` ON `items` (`project_id`,`kind`,`priority`,updated_at desc,id desc);--> statement-breakpoint
-CREATE INDEX `items_by_status` ON `items` (`project_id`,`kind`,`status`,`severity`);--> statement-breakpoint
+CREATE INDEX `items_by_status` ON `items` (`project_id`,`kind`,`status`,`priority`,`updated_at`,`id`,`severity`,`tags`,`platforms`);--> statement-breakpoint
 CREATE INDEX `items_staged` ON `items` (`project_id`,`status`) WHERE staged = 1;--> statement-breakpoint
 CREATE INDEX `items_by_release` ON `items` (`release_id`) WHERE release_id is not null;--> statement-breakpoint
 CREATE TABLE `projects` (

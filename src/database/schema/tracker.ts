@@ -65,24 +65,18 @@ export const items = sqliteTable(
   },
   table => [
     createUnsyncedIndex("items", table),
-    index("items_by_updated_at").on(
-      table.projectId,
-      table.kind,
-      table.updatedAt,
-      table.id,
-    ),
-    index("items_by_priority").on(
-      table.projectId,
-      table.kind,
-      table.priority,
-      sql`updated_at desc`,
-      sql`id desc`,
-    ),
+    // Serves both sorts (see queries/itemList.ts). The columns after `id` let
+    // filters, counts and tag suggestions run without reading the table.
     index("items_by_status").on(
       table.projectId,
       table.kind,
       table.status,
+      table.priority,
+      table.updatedAt,
+      table.id,
       table.severity,
+      table.tags,
+      table.platforms,
     ),
     index("items_staged")
       .on(table.projectId, table.status)
