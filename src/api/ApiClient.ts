@@ -46,6 +46,8 @@ export class ApiClient {
       baseUrl: serverUrl,
       fetch: options.fetch,
       headers: this.headers,
+      // Polls repeat one URL, which iOS could answer from its HTTP cache.
+      cache: "no-store",
     });
   }
 

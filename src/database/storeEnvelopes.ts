@@ -18,9 +18,10 @@ async function upsertRows(
   const names = columns.map(([, column]) => `"${column.name}"`);
   const values = columns.map(([property]) => `value ->> '$.${property}'`);
   const assignments = names.map(name => `${name} = excluded.${name}`);
+  // With `jsonb_each` a row is parsed once, not again for each column.
   await handle.run(sql`
     insert into ${table} (${sql.raw(names.join())})
-    select ${sql.raw(values.join())} from json_each(${JSON.stringify(
+    select ${sql.raw(values.join())} from jsonb_each(${JSON.stringify(
     rows,
   )}) where true
     on conflict do update set ${sql.raw(assignments.join())}`);

@@ -167,7 +167,10 @@ export class SyncEngine {
 
   /** The local records stay, and then belong to no account. */
   async deleteAccount(): Promise<void> {
-    await this.runSignedIn(({ api }) => api.deleteAccount());
+    // With its own client, because a 401 to a concurrent sync aborts the session's.
+    await this.runSignedIn(({ credentials }) =>
+      this.createApi(credentials).deleteAccount(),
+    );
     await this.closeSession();
     await this.database.runTransaction(unlinkAccount);
     await this.load();

@@ -29,8 +29,8 @@ type Progress = Partial<Pick<SyncStatus, "pulledCount" | "lastSyncAt">>;
 
 /** Runs the sync cycles of one signed-in session, one at a time. */
 export class SyncSession {
-  readonly api: ApiClient;
   readonly downloads: AssetDownloads;
+  private readonly api: ApiClient;
   private readonly uploads: AssetUploads;
   private readonly abortController = new AbortController();
   private readonly runExclusively = pLimit(1);

@@ -44,12 +44,14 @@ export function startAutoSync({
 
   function scheduleNextSync(): void {
     clearTimeout(timer);
-    const { failure } = engine.status.getState();
+    const { failure, isSyncing } = engine.status.getState();
     const pollIntervalMs = isLive ? LIVE_POLL_INTERVAL_MS : POLL_INTERVAL_MS;
     if (canSync()) {
       timer = setTimeout(
         requestSync,
-        failure ? getRetryDelayMs(failure.count, getRandom) : pollIntervalMs,
+        failure && !isSyncing
+          ? getRetryDelayMs(failure.count, getRandom)
+          : pollIntervalMs,
       );
     }
   }

@@ -52,6 +52,16 @@ it("reports no change when it pulls the device's own records", async () => {
   expect(onCommit).not.toHaveBeenCalled();
 });
 
+it("stores text with quotes, escapes and emoji unchanged", async () => {
+  const { deviceA, deviceB, itemId } = await createSyncedPair();
+  const changes = { body: "{\"a\": '\\n'}\n\t🌊 潮", tags: ['"', "\\"] };
+  await deviceA.updateItem(itemId, changes);
+
+  await syncDevices(deviceA, deviceB);
+
+  expect(await deviceB.readItem(itemId)).toMatchObject(changes);
+});
+
 it("skips a record of an unknown type", async () => {
   const { server, deviceA, deviceB, projectId } = await createSyncedPair();
   const [record] = await deviceA.readAllEnvelopes();

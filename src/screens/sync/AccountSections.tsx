@@ -31,11 +31,9 @@ export function AccountSections(): ReactNode {
   const signOut = useAction(async (localData: LocalDataChoice) => {
     closeSheet();
     await engine.signOut(localData);
-    showToast({
-      message: t(
-        localData === "erase" ? "sync.erase.done" : "sync.signOut.done",
-      ),
-    });
+    if (localData === "erase") {
+      showToast({ message: t("sync.erase.done") });
+    }
   });
   const deleteAccount = useAction(
     async () => {

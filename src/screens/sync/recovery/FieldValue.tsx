@@ -49,7 +49,9 @@ function HighlightedText({
   return (
     <AppText>
       {before}
-      <AppText style={{ backgroundColor: tints.warningIcon }}>
+      <AppText
+        variant="bodyMedium"
+        style={{ backgroundColor: tints.warningIcon }}>
         {changed}
       </AppText>
       {after}

@@ -6,7 +6,6 @@ import { Card } from "../../../components/Card";
 import { QueryView } from "../../../components/QueryView";
 import { BottomBar, Screen, ScrollContent } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
-import { Section } from "../../../components/Section";
 import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
 import { Column } from "../../../components/Stack";
 import { showToast } from "../../../components/toast";
@@ -80,8 +79,8 @@ function ConflictResolver({
             {current ? comparisonMessage : t("sync.recovered.deletedMessage")}
           </AppText>
         </Column>
-        {fields.map(field =>
-          current ? (
+        {current ? (
+          fields.map(field => (
             <FieldChoice
               key={field}
               field={field}
@@ -92,13 +91,18 @@ function ConflictResolver({
                 setRestoredFields(toggleValue(restoredFields, field))
               }
             />
-          ) : (
-            <Section key={field} title={t(`sync.field.${field}`)}>
-              <Card>
+          ))
+        ) : (
+          <Card>
+            {fields.map(field => (
+              <Column key={field}>
+                <AppText variant="label" color="textMuted">
+                  {t(`sync.field.${field}`)}
+                </AppText>
                 <FieldValue field={field} value={data[field]} />
-              </Card>
-            </Section>
-          ),
+              </Column>
+            ))}
+          </Card>
         )}
       </ScrollContent>
       <BottomBar>

@@ -16,6 +16,8 @@ import { CODE_LENGTH, findCode, normalizeCodeInput } from "./signInCode";
 import { StepHeading } from "./StepHeading";
 import { useCodeRequest, type SignInAddress } from "./useCodeRequest";
 
+const CODE_PLACEHOLDER = "·".repeat(CODE_LENGTH);
+
 interface CodeStepProps {
   address: SignInAddress;
   onVerified(signIn: VerifiedSignIn): Promise<void>;
@@ -88,6 +90,7 @@ export function CodeStep({ address, onVerified }: CodeStepProps): ReactNode {
       />
       <TextField
         label={t("sync.signIn.code")}
+        placeholder={CODE_PLACEHOLDER}
         variant="display"
         value={code}
         error={errorMessage}

@@ -1,7 +1,10 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { useServices } from "../../../state/contexts";
+import { SPACING } from "../../../theme/tokens";
 
 const RESEND_DELAY_MS = 30_000;
 
@@ -33,17 +36,24 @@ export function ResendButton({
     }
   }, [clock, isWaiting]);
 
-  return (
+  return isWaiting ? (
+    <AppText
+      variant="label"
+      color="textMuted"
+      isCentered
+      style={styles.countdown}>
+      {t("sync.signIn.resendIn", { seconds })}
+    </AppText>
+  ) : (
     <Button
       variant="plain"
-      label={
-        isWaiting
-          ? t("sync.signIn.resendIn", { seconds })
-          : t("sync.signIn.resend")
-      }
-      disabled={isWaiting}
+      label={t("sync.signIn.resend")}
       isLoading={isLoading}
       onPress={onPress}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: SPACING.lg },
+});

@@ -81,10 +81,15 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
       {undecidedSignIn && (
         <LocalDataSheet
           title={t("sync.otherAccount.title")}
-          message={t("sync.otherAccount.message", {
-            previousEmail,
-            email: undecidedSignIn.email,
-          })}
+          message={t(
+            previousEmail === undecidedSignIn.email
+              ? "sync.otherAccount.sameEmailMessage"
+              : "sync.otherAccount.message",
+            {
+              previousEmail,
+              email: undecidedSignIn.email,
+            },
+          )}
           keepOption={{
             icon: "code-merge",
             label: t("sync.otherAccount.merge"),
