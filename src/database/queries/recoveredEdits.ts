@@ -1,5 +1,5 @@
 // What sync keeps for the user to decide: conflict copies, and records whose parent was deleted.
-import { desc, eq, inArray, or, sql, type SQL } from "drizzle-orm";
+import { desc, eq, inArray, sql, type SQL } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 import type {
   ConflictCopy,
@@ -18,7 +18,7 @@ import type { Database, SqlHandle } from "../database";
 import { readRecord } from "../readRecords";
 import { getRecordTable, RECORD_TABLES } from "../recordTables";
 import { conflictCopies, tombstones } from "../schema/sync";
-import { attachments, comments, items, projects } from "../schema/tracker";
+import { items, projects } from "../schema/tracker";
 import { RecordNotFoundError, writeRecords } from "../writeRecords";
 
 const ORPHAN_TYPES: OrphanType[] = ["item", "release", "comment", "attachment"];
@@ -45,23 +45,7 @@ function hasDeletedParent(handle: SqlHandle, type: OrphanType): SQL {
   );
 }
 
-/** Matches the copies of an item and of its comments and attachments, or of any other record. */
-function belongsToRecord(handle: SqlHandle, recordId: string): SQL | undefined {
-  return or(
-    eq(conflictCopies.recordId, recordId),
-    ...[comments, attachments].map(table =>
-      inArray(
-        conflictCopies.recordId,
-        handle
-          .select({ id: table.id })
-          .from(table)
-          .where(eq(table.itemId, recordId)),
-      ),
-    ),
-  );
-}
-
-/** The latest first. With `recordId`, only the copies of that record and its children. */
+/** The latest first. With `recordId`, only the copies of that record. */
 export function listConflictCopies(
   handle: SqlHandle,
   { recordId, limit }: { recordId?: string; limit: number },
@@ -69,7 +53,7 @@ export function listConflictCopies(
   return handle
     .select()
     .from(conflictCopies)
-    .where(recordId ? belongsToRecord(handle, recordId) : undefined)
+    .where(recordId ? eq(conflictCopies.recordId, recordId) : undefined)
     .orderBy(
       desc(sql`${conflictCopies.losingRecord} ->> '$.updatedAt'`),
       conflictCopies.id,

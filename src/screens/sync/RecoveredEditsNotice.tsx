@@ -5,7 +5,7 @@ import { Notice } from "../../components/Notice";
 import { listConflictCopies } from "../../database/queries/recoveredEdits";
 import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
 
-/** Leads to the latest recovered edit of the record, or of an item's comments and attachments. */
+/** Leads to the record's latest recovered edit, if it has one. */
 export function RecoveredEditsNotice({
   recordId,
 }: {
