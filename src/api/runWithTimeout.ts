@@ -19,12 +19,16 @@ export async function runWithTimeout<Result>(
   let timer = setTimeout(abort, timeoutMs);
   parentSignal?.addEventListener("abort", abort);
   try {
-    return await send({
-      signal: controller.signal,
-      restartTimeout() {
-        clearTimeout(timer);
-        timer = setTimeout(abort, timeoutMs);
-      },
+    return await new Promise<Result>((resolve, reject) => {
+      // A native transfer may never settle after it is cancelled.
+      controller.signal.addEventListener("abort", reject);
+      send({
+        signal: controller.signal,
+        restartTimeout() {
+          clearTimeout(timer);
+          timer = setTimeout(abort, timeoutMs);
+        },
+      }).then(resolve, reject);
     });
   } catch (error) {
     throw controller.signal.aborted && !parentSignal?.aborted
