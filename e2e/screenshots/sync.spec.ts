@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { FakeServer } from "../../test/fakeServer/FakeServer";
 import { insertComment, insertItem, insertProject } from "../../test/insertRecords";
+import { insertItems } from "../../test/sync/insertItems";
 import { TEST_EMAIL, TestDevice } from "../../test/sync/TestDevice";
 import { requestCode, signIn } from "../support/signIn";
 import { createProject, fillField, getVisibleText, openTab, pressButton } from "../support/test";
@@ -122,4 +123,17 @@ captureScreens("sync outage", async (page, capture) => {
   await requestCode(page, "studio@example.com");
   await fillField(page, "Code", await server.readSignInCode("studio@example.com"));
   await capture("sign-in-other-account");
+});
+
+captureScreens("first sync", async (page, capture) => {
+  const server = await connectFakeServer(page);
+  const device = await TestDevice.launchSignedIn(server);
+  await insertItems(device.database, await insertProject(device.database), 1500);
+  await device.engine.sync();
+  // The second page never arrives.
+  await page.route(/since=/, () => undefined);
+  await page.goto("/");
+  await signIn(page, TEST_EMAIL, () => server.readSignInCode(TEST_EMAIL));
+  await getVisibleText(page, /^1,000 records so far/).waitFor();
+  await capture("sync-banner-downloading");
 });
