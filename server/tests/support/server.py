@@ -3,6 +3,7 @@
 import asyncio
 import re
 import socket
+import ssl
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
@@ -19,6 +20,8 @@ from tests.support.device import Device
 
 EMAIL = "ada@example.com"
 OTHER_EMAIL = "grace@example.com"
+# Shared, because httpx would load the certificate store for each client.
+TLS_CONTEXT = ssl.create_default_context()
 
 
 def find_code(text: str) -> str:
@@ -32,7 +35,8 @@ def find_free_port() -> int:
 
 
 def create_client(port: int) -> AsyncClient:
-    return AsyncClient(base_url=f"http://127.0.0.1:{port}", timeout=30, trust_env=False)
+    base_url = f"http://127.0.0.1:{port}"
+    return AsyncClient(base_url=base_url, timeout=30, trust_env=False, verify=TLS_CONTEXT)
 
 
 @dataclass
