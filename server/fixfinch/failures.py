@@ -26,6 +26,8 @@ def is_unavailable(error: BaseException) -> bool:
 
 def describe_failure(error: BaseException) -> str:
     """Omits the exception's message: those of PostgreSQL and Pydantic quote the failing value."""
+    if isinstance(error, BaseExceptionGroup):
+        return "\n".join(map(describe_failure, error.exceptions))
     error_code = errno.errorcode.get(getattr(error, "errno", 0)) or get_sqlstate(error)
     summary = f"{type(error).__name__} {error_code}".strip()
     if is_unavailable(error):

@@ -1,5 +1,6 @@
 """The application factory."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 from datetime import UTC, datetime
@@ -23,7 +24,8 @@ from fixfinch.mail.mailer import Mailer, SmtpMailer
 from fixfinch.records import endpoints as record_endpoints
 from fixfinch.settings import Settings, SmtpSettings
 
-MAX_JSON_BYTES = 8 * 1024 * 1024
+# At the default of 700, collections take a third of the CPU time of a batch of 500 records.
+GC_ALLOCATION_THRESHOLD = 50_000
 
 
 @asynccontextmanager
@@ -39,7 +41,7 @@ def create_api() -> FastAPI:
         title="Fixfinch",
         version="1.0.0",
         lifespan=run_background_tasks,
-        max_body_size=MAX_JSON_BYTES,
+        redirect_slashes=False,
         responses=describe_errors(503),
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
@@ -67,6 +69,7 @@ def create_app(
 ) -> FastAPI:
     """Arguments that are omitted are configured from environment variables."""
     settings = settings or Settings()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     app = create_api()
     app.state.context = Context(
         settings=settings,

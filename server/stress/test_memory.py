@@ -5,7 +5,7 @@ from collections.abc import AsyncIterator, Callable
 
 import pytest
 
-from fixfinch.main import MAX_JSON_BYTES
+from fixfinch.api.routing import MAX_JSON_BYTES
 from fixfinch.records.data.fields import MAX_ASSET_BYTES
 from stress.server_process import ServerProcess
 from tests.support.builders import Json, build_envelope, build_item

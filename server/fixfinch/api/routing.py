@@ -2,12 +2,12 @@
 
 from collections.abc import Callable, Coroutine
 from typing import Annotated, Any
-from uuid import UUID
 
 from fastapi import APIRouter, Depends, HTTPException, Request, Response
 from fastapi.requests import HTTPConnection
 from fastapi.routing import APIRoute
 from fastapi.security import HTTPBearer
+from fastapi.security.base import SecurityBase
 from pydantic_core import from_json
 
 from fixfinch.api.schemas import describe_errors
@@ -17,6 +17,8 @@ from fixfinch.errors import UnauthorizedError
 
 RouteHandler = Callable[[Request], Coroutine[Any, Any, Response]]
 
+MAX_JSON_BYTES = 8 * 1024 * 1024
+
 bearer_scheme = HTTPBearer(auto_error=False)
 
 
@@ -25,18 +27,19 @@ async def get_context(connection: HTTPConnection) -> Context:
     return context
 
 
-async def get_session(request: Request) -> Session:
-    session: Session = request.state.session
-    return session
+class SessionScheme(SecurityBase):
+    """Declares the bearer scheme in OpenAPI, and returns the session that the route verified."""
 
+    model = bearer_scheme.model
+    scheme_name = bearer_scheme.scheme_name
 
-async def get_account_id(request: Request) -> UUID:
-    return (await get_session(request)).account_id
+    async def __call__(self, request: Request) -> Session:
+        session: Session = request.state.session
+        return session
 
 
 AppContext = Annotated[Context, Depends(get_context)]
-CurrentSession = Annotated[Session, Depends(get_session)]
-AccountId = Annotated[UUID, Depends(get_account_id)]
+CurrentSession = Annotated[Session, Depends(SessionScheme())]
 
 
 class StrictJsonRequest(Request):
@@ -76,9 +79,8 @@ class AuthenticatedRoute(PublicRoute):
 
 
 def create_authenticated_router() -> APIRouter:
-    # The dependency declares the security scheme in the OpenAPI document.
     return APIRouter(
         route_class=AuthenticatedRoute,
-        dependencies=[Depends(bearer_scheme)],
+        max_body_size=MAX_JSON_BYTES,
         responses=describe_errors(401),
     )

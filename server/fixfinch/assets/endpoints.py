@@ -6,7 +6,7 @@ from uuid import UUID
 from fastapi import Path, UploadFile
 from fastapi.responses import FileResponse
 
-from fixfinch.api.routing import AccountId, AppContext, create_authenticated_router
+from fixfinch.api.routing import AppContext, CurrentSession, create_authenticated_router
 from fixfinch.api.schemas import describe_errors
 from fixfinch.assets.service import find_asset_path, store_asset
 from fixfinch.records.data.fields import MAX_ASSET_BYTES
@@ -27,10 +27,10 @@ router = create_authenticated_router()
     responses=describe_errors(400, 413, 422),
 )
 async def put_asset(
-    asset_id: AssetId, file: UploadFile, account_id: AccountId, context: AppContext
+    asset_id: AssetId, file: UploadFile, session: CurrentSession, context: AppContext
 ) -> None:
     """A 413 means that the file exceeds 25 MB or the account's quota."""
-    await store_asset(context, account_id, asset_id, file)
+    await store_asset(context, session.account_id, asset_id, file)
 
 
 @router.get(
@@ -41,10 +41,12 @@ async def put_asset(
         **describe_errors(404, 422),
     },
 )
-async def get_asset(asset_id: AssetId, account_id: AccountId, context: AppContext) -> FileResponse:
+async def get_asset(
+    asset_id: AssetId, session: CurrentSession, context: AppContext
+) -> FileResponse:
     # Always a download, so that no browser renders an uploaded page on the API's origin.
     return FileResponse(
-        await find_asset_path(context, account_id, asset_id),
+        await find_asset_path(context, session.account_id, asset_id),
         media_type=MEDIA_TYPE,
         filename=str(asset_id),
         headers={"X-Content-Type-Options": "nosniff", "Cache-Control": "no-store"},

@@ -5,7 +5,6 @@ from typing import Annotated
 from fastapi import APIRouter, Header, Request
 
 from fixfinch.api.routing import (
-    AccountId,
     AppContext,
     CurrentSession,
     PublicRoute,
@@ -41,8 +40,8 @@ async def request_code(
 async def verify_code(body: VerifyRequest, context: AppContext) -> SignInResponse:
     await redeem_code(context, body.email, body.code)
     session, token = await create_session(context, body.email)
-    return SignInResponse.model_construct(
-        token=token, account_id=str(session.account_id), epoch=context.settings.sync_epoch
+    return SignInResponse.model_validate(
+        {"token": token, "accountId": str(session.account_id), "epoch": context.settings.sync_epoch}
     )
 
 
@@ -52,6 +51,6 @@ async def delete_session(session: CurrentSession, context: AppContext) -> None:
 
 
 @router.delete("/account", status_code=204)
-async def delete_account(account_id: AccountId, context: AppContext) -> None:
+async def delete_account(session: CurrentSession, context: AppContext) -> None:
     """Removes the account with its records, assets and sessions."""
-    await erase_account(context, account_id)
+    await erase_account(context, session.account_id)

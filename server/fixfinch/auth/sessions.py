@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -30,12 +31,17 @@ async def create_session(context: Context, email: str) -> tuple[Session, str]:
     return Session(session_id, account_id), token
 
 
-async def authenticate_token(context: Context, token: str) -> Session:
+@lru_cache(maxsize=4096)
+def decode_session_id(token: str, key: jwt.Key) -> UUID:
+    """Caching is safe: the session's row decides expiry and revocation on every request."""
     try:
-        claims = jwt.decode(token, context.token_key, options={"require": ["jti", "exp"]})
+        return UUID(jwt.decode(token, key, options={"require": ["jti", "exp"]})["jti"])
     except jwt.InvalidTokenError:
         raise UnauthorizedError from None
-    session_id = UUID(claims["jti"])
+
+
+async def authenticate_token(context: Context, token: str) -> Session:
+    session_id = decode_session_id(token, context.token_key)
     async with context.database.connect() as connection:
         account_id = await AccountRepository(connection).find_session_account(
             session_id, context.get_current_time()

@@ -8,7 +8,6 @@ from datetime import datetime, timedelta
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
-    DateTime,
     Executable,
     Interval,
     Text,
@@ -20,7 +19,7 @@ from sqlalchemy import (
     true,
     update,
 )
-from sqlalchemy.dialects.postgresql import JSONB, Insert, insert
+from sqlalchemy.dialects.postgresql import JSONB, insert
 
 from fixfinch.auth.tables import accounts
 from fixfinch.errors import UnauthorizedError
@@ -36,17 +35,7 @@ def bind_text_array(name: str) -> ColumnElement[Sequence[str]]:
     return bindparam(name, type_=ARRAY(Text, dimensions=1))
 
 
-def build_reservation() -> Executable:
-    start_time = func.greatest(accounts.c.last_changed_at, func.clock_timestamp())
-    return (
-        update(accounts)
-        .where(accounts.c.id == OWNER_ID)
-        .values(last_changed_at=start_time + bindparam("duration", type_=Interval))
-        .returning(accounts.c.last_changed_at)
-    )
-
-
-def build_lookup() -> Executable:
+def build_snapshot() -> Executable:
     keys = (
         func.unnest(bind_text_array("types"), bind_text_array("ids"))
         .table_valued("type", "id")
@@ -54,45 +43,51 @@ def build_lookup() -> Executable:
     )
     # LATERAL with LIMIT forces one index lookup for each key, whatever the statistics say.
     match = (
-        select(records.c.envelope)
+        select(records.c.type, records.c.id, records.c.envelope)
         .where(is_owned(records), records.c.type == keys.c.type, records.c.id == keys.c.id)
         .limit(1)
         .lateral()
     )
-    return select(keys.c.type, keys.c.id, match.c.envelope).join_from(keys, match, true())
+    return (
+        select(accounts.c.last_changed_at, match)
+        .select_from(accounts.outerjoin(keys.join(match, true()), true()))
+        .where(accounts.c.id == OWNER_ID)
+    )
 
 
-def build_insert() -> Insert:
+def build_conditional_write() -> Executable:
+    # Locks the account's row until commit, so commit order equals `changed_at` order. It matches
+    # no row, and nothing is written, when another write has committed since the snapshot.
+    duration = bindparam("duration", type_=Interval)
+    start_time = func.greatest(accounts.c.last_changed_at, func.clock_timestamp())
+    reservation = (
+        update(accounts)
+        .where(accounts.c.id == OWNER_ID, accounts.c.last_changed_at == bindparam("version"))
+        .values(last_changed_at=start_time + duration)
+        .returning(accounts.c.id, (accounts.c.last_changed_at - duration).label("start_time"))
+        .cte("reservation")
+    )
     rows = (
         func.unnest(*map(bind_text_array, ["types", "ids", "envelopes", "asset_id_lists"]))
         .table_valued("type", "id", "envelope", "asset_ids", with_ordinality="position")
         .render_derived()
     )
-    start_time = bindparam("start_time", type_=DateTime(timezone=True))
-    changed_at = start_time + rows.c.position.op("*")(literal(CHANGE_STEP, Interval))
-    values = {
-        "account_id": OWNER_ID,
-        "type": rows.c.type,
-        "id": rows.c.id,
-        "changed_at": changed_at,
+    offset = rows.c.position.op("*")(literal(CHANGE_STEP, Interval))
+    key_values = {"account_id": reservation.c.id, "type": rows.c.type, "id": rows.c.id}
+    other_values = {
+        "changed_at": reservation.c.start_time + offset,
         "envelope": rows.c.envelope,
         "asset_ids": cast(rows.c.asset_ids, JSONB),
     }
-    return insert(records).from_select(list(values), select(*values.values()))
-
-
-def build_upsert() -> Insert:
-    statement = build_insert()
-    return statement.on_conflict_do_update(
-        constraint=records.primary_key,
-        set_={name: statement.excluded[name] for name in ("changed_at", "envelope", "asset_ids")},
+    values = key_values | other_values
+    insertion = insert(records).from_select(
+        list(values), select(*values.values()).join_from(reservation, rows, true())
     )
-
-
-def add_notification(statement: Insert) -> Executable:
-    """Notifies subscribers in the same round trip, provided that a row was written."""
-    written_rows = statement.returning(records.c.account_id).cte()
-    return select(build_notification(written_rows.c.account_id)).limit(1)
+    upsert = insertion.on_conflict_do_update(
+        constraint=records.primary_key,
+        set_={name: insertion.excluded[name] for name in other_values},
+    )
+    return select(build_notification(reservation.c.id)).add_cte(upsert.cte("upsert"))
 
 
 def build_page() -> Executable:
@@ -119,11 +114,16 @@ def build_page() -> Executable:
     )
 
 
-RESERVE_CHANGE_TIMES = build_reservation()
-SELECT_RECORDS = build_lookup()
-UPSERT_RECORDS = add_notification(build_upsert())
-INSERT_MISSING_RECORDS = add_notification(build_insert().on_conflict_do_nothing())
+SELECT_SNAPSHOT = build_snapshot()
+WRITE_IF_UNCHANGED = build_conditional_write()
 SELECT_PAGE = build_page()
+
+
+@dataclass(frozen=True)
+class Snapshot:
+    # The account's `last_changed_at`, which every write increases.
+    version: datetime
+    records: dict[RecordKey, StoredRecord]
 
 
 @dataclass(frozen=True)
@@ -134,45 +134,32 @@ class Page:
 
 
 class RecordRepository(OwnedRepository):
-    async def reserve_change_times(self, count: int) -> datetime:
-        """Locks the account until commit. The `count` steps after the result are unused."""
-        duration = count * CHANGE_STEP
-        result = await self._execute(RESERVE_CHANGE_TIMES, duration=duration)
-        end_time: datetime | None = result.scalar()
-        if end_time is None:
-            raise UnauthorizedError
-        return end_time - duration
-
-    async def find_records(self, keys: list[RecordKey]) -> dict[RecordKey, StoredRecord]:
+    async def read_snapshot(self, candidates: list[StoredRecord]) -> Snapshot:
+        """Reads the stored copies that have the keys of `candidates`."""
         result = await self._execute(
-            SELECT_RECORDS,
-            types=[record_type for record_type, _ in keys],
-            ids=[record_id for _, record_id in keys],
+            SELECT_SNAPSHOT,
+            types=[record.type for record in candidates],
+            ids=[record.id for record in candidates],
         )
-        return {record.key: record for record in map(StoredRecord._make, result.all())}
+        rows = result.all()
+        if not rows:
+            raise UnauthorizedError
+        matches = [StoredRecord(*row[1:]) for row in rows if row.envelope is not None]
+        return Snapshot(rows[0].last_changed_at, {record.key: record for record in matches})
 
-    async def upsert_records(self, new_records: list[StoredRecord], start_time: datetime) -> None:
-        await self._write_records(UPSERT_RECORDS, new_records, start_time)
-
-    async def insert_missing_records(
-        self, new_records: list[StoredRecord], start_time: datetime
-    ) -> None:
-        await self._write_records(INSERT_MISSING_RECORDS, new_records, start_time)
-
-    async def _write_records(
-        self, statement: Executable, new_records: list[StoredRecord], start_time: datetime
-    ) -> None:
-        if not new_records:
-            return
+    async def write_if_unchanged(self, new_records: list[StoredRecord], version: datetime) -> bool:
+        """Upserts and notifies atomically. Returns False when `version` is outdated."""
         asset_id_lists = [record.find_asset_ids() for record in new_records]
-        await self._execute(
-            statement,
-            start_time=start_time,
+        result = await self._execute(
+            WRITE_IF_UNCHANGED,
+            version=version,
+            duration=len(new_records) * CHANGE_STEP,
             types=[record.type for record in new_records],
             ids=[record.id for record in new_records],
             envelopes=[record.envelope_json for record in new_records],
             asset_id_lists=[json.dumps(ids) if ids else None for ids in asset_id_lists],
         )
+        return result.first() is not None
 
     async def read_page(self, since: datetime, max_count: int, max_bytes: int) -> Page:
         """The page ends with the record that reaches `max_bytes`, so it is never empty for size."""
