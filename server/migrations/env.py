@@ -5,7 +5,10 @@ import asyncio
 from alembic import context
 from sqlalchemy import Connection
 
-import fixfinch.main  # noqa: F401 (the import registers every table in `metadata`)
+# These imports register the tables in `metadata`.
+import fixfinch.assets.tables
+import fixfinch.auth.tables
+import fixfinch.records.tables  # noqa: F401
 from fixfinch.database import create_engine, metadata
 from fixfinch.settings import DatabaseSettings
 

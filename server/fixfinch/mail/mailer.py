@@ -1,5 +1,6 @@
 """Mail delivery."""
 
+import asyncio
 import logging
 from dataclasses import dataclass
 from email.message import EmailMessage
@@ -34,24 +35,26 @@ class SmtpMailer:
         self._settings = settings
 
     async def send_mail(self, mail: Mail) -> None:
-        settings = self._settings
-        password = settings.smtp_password
         try:
-            await aiosmtplib.send(
-                self._create_message(mail),
-                recipients=[mail.recipient],
-                hostname=settings.smtp_host,
-                port=settings.smtp_port,
-                username=settings.smtp_username,
-                password=password.get_secret_value() if password else None,
-                use_tls=settings.smtp_security == "tls",
-                start_tls=settings.smtp_security == "starttls",
-                timeout=SMTP_TIMEOUT_SECONDS,
-            )
+            await asyncio.wait_for(self._deliver_mail(mail), SMTP_TIMEOUT_SECONDS)
         except (aiosmtplib.SMTPException, OSError) as error:
             # The SMTP server's reply can quote the recipient or the message.
             logger.error("SMTP failed: %s %s", type(error).__name__, getattr(error, "code", ""))
             raise MailRejectedError("The SMTP server did not accept the mail") from None
+
+    async def _deliver_mail(self, mail: Mail) -> None:
+        settings = self._settings
+        password = settings.smtp_password
+        await aiosmtplib.send(
+            self._create_message(mail),
+            recipients=[mail.recipient],
+            hostname=settings.smtp_host,
+            port=settings.smtp_port,
+            username=settings.smtp_username,
+            password=password.get_secret_value() if password else None,
+            use_tls=settings.smtp_security == "tls",
+            start_tls=settings.smtp_security == "starttls",
+        )
 
     def _create_message(self, mail: Mail) -> EmailMessage:
         _, sender_address = parseaddr(self._settings.mail_from)

@@ -31,7 +31,7 @@ async def merge_records(
     snapshot = await repository.read_snapshot(incoming_records)
     plan = plan_merge(incoming_records, snapshot.records)
 
-    new_records = plan.accepted_records
+    new_records = list(plan.accepted_records)
     if plan.conflict_copies:
         # A copy that exists is left alone, above all as a tombstone: the user discarded it.
         stored_copies = (await repository.read_snapshot(plan.conflict_copies)).records
