@@ -11,8 +11,11 @@ export function getDatabaseUrl(databaseName: string): string {
   return DATABASE_URL.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${databaseName}`);
 }
 
-export async function runAdminStatement(statement: string): Promise<void> {
-  const client = new Client(getDatabaseUrl("postgres"));
+export async function runStatement(
+  databaseUrl: string,
+  statement: string,
+): Promise<void> {
+  const client = new Client(databaseUrl);
   await client.connect();
   try {
     await client.query(statement);
@@ -22,11 +25,15 @@ export async function runAdminStatement(statement: string): Promise<void> {
 }
 
 export async function createDatabase(databaseName: string): Promise<void> {
-  await runAdminStatement(`CREATE DATABASE ${escapeIdentifier(databaseName)}`);
+  await runStatement(
+    getDatabaseUrl("postgres"),
+    `CREATE DATABASE ${escapeIdentifier(databaseName)}`,
+  );
 }
 
 export async function dropDatabase(databaseName: string): Promise<void> {
-  await runAdminStatement(
+  await runStatement(
+    getDatabaseUrl("postgres"),
     `DROP DATABASE ${escapeIdentifier(databaseName)} WITH (FORCE)`,
   );
 }
