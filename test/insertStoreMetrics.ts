@@ -62,3 +62,41 @@ export function insertAnalyticsDays(
     ),
   );
 }
+
+export function insertVersionState(
+  database: Database,
+  projectId: string,
+  fields: Partial<RecordData<"versionState">> = {},
+) {
+  return writeRecords(database, writer =>
+    writer.create("versionState", {
+      projectId,
+      platform: "IOS",
+      version: "2.4",
+      state: "READY_FOR_DISTRIBUTION",
+      changedAt: writer.now,
+      isObserved: true,
+      ...fields,
+    }),
+  );
+}
+
+export function insertPerfMetric(
+  database: Database,
+  projectId: string,
+  fields: Partial<RecordData<"perfMetric">> = {},
+) {
+  return writeRecords(database, writer =>
+    writer.create("perfMetric", {
+      projectId,
+      metric: "launch",
+      version: "2.4",
+      device: "all_iphones",
+      deviceName: "All iPhones",
+      percentile: "percentile.fifty",
+      value: 400,
+      unit: "ms",
+      ...fields,
+    }),
+  );
+}

@@ -11,6 +11,7 @@ export const salesTotals = sqliteTable("sales_totals", {
   date: text("date").notNull(),
   sku: text("sku").notNull(),
   territory: text("territory").notNull(),
+  unitCount: integer("unit_count").notNull(),
   whole: integer("whole").notNull(),
   millionths: integer("millionths").notNull(),
   isApproximate: integer("is_approximate", { mode: "boolean" }).notNull(),

@@ -33,7 +33,7 @@ interface Formula {
   denominator?: AnalyticsCountName;
 }
 
-export const ANALYTICS_FORMULAS: Record<AnalyticsMetric, Formula> = {
+const ANALYTICS_FORMULAS: Record<AnalyticsMetric, Formula> = {
   impressions: { numerator: "impressions" },
   pageViews: { numerator: "pageViews" },
   conversionRate: { numerator: "downloads", denominator: "uniqueImpressions" },
@@ -41,7 +41,6 @@ export const ANALYTICS_FORMULAS: Record<AnalyticsMetric, Formula> = {
 };
 
 export interface AnalyticsSeries {
-  period: Period;
   days: DayValue[];
   /** A count, or a rate as a fraction. */
   value: number;
@@ -103,7 +102,6 @@ export function computeAnalyticsSeries(
   const isComparable =
     countUnknownDays(days) === 0 && previousDays.length === dayCount;
   return {
-    period,
     days,
     value,
     change: isComparable

@@ -1,5 +1,6 @@
 import { addDays } from "./calendarDates";
 
+export const WEEKDAY_COUNT = 7;
 export const PERIOD_DAY_COUNTS = [7, 30, 90] as const;
 
 /** Consecutive calendar dates, both ends included. */

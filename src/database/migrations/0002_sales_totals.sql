@@ -7,6 +7,7 @@ CREATE TABLE sales_totals (
   sku text NOT NULL,
   territory text NOT NULL,
   report_id text NOT NULL,
+  unit_count integer NOT NULL,
   whole integer NOT NULL,
   millionths integer NOT NULL,
   is_approximate integer NOT NULL,
@@ -30,12 +31,13 @@ FROM sales_reports AS report, json_each(report.report_rows);
 CREATE VIEW sales_report_totals AS
 SELECT
   'units' AS measure, product_type AS code, date, sku, territory, report_id,
-  sum(units), 0, 0
+  sum(units), sum(units), 0, 0
 FROM sales_report_rows
 GROUP BY report_id, date, product_type, sku, territory
 UNION ALL
 SELECT
   'proceeds', currency, date, sku, territory, report_id,
+  sum(units),
   sum(CAST(proceeds AS integer)),
   sum(
     iif(proceeds LIKE '-%', -1, 1) *

@@ -61,6 +61,16 @@ function toSalesAmount(sums: {
   };
 }
 
+/** `totals` are all of one measure. */
+export function sumAmounts(totals: SalesAmount[]): SalesAmount {
+  return {
+    amount: totals
+      .reduce((sum, { amount }) => sum.plus(amount), new Big(0))
+      .toFixed(),
+    isApproximate: totals.some(total => total.isApproximate),
+  };
+}
+
 function matchScope({ sku, period }: SalesScope): SQL | undefined {
   return and(
     between(salesTotals.date, period.startDate, period.endDate),
@@ -147,10 +157,7 @@ export async function readSalesSeries(
     date,
     value: reportDates.has(date) ? Number(amountsByDate.get(date) ?? 0) : null,
   }));
-  const total = groups.reduce(
-    (sum, group) => sum.plus(group.amount),
-    new Big(0),
-  );
+  const total = sumAmounts(groups);
 
   const period = getPreviousPeriod(scope.period);
   const isComparable =
@@ -160,15 +167,14 @@ export async function readSalesSeries(
     ? await readSalesTotal(handle, { ...scope, period }, measure)
     : null;
   return {
+    ...total,
     days,
-    amount: total.toFixed(),
-    isApproximate: groups.some(group => group.isApproximate),
     change:
-      previous && computeChange(total.toNumber(), Number(previous.amount)),
+      previous && computeChange(Number(total.amount), Number(previous.amount)),
   };
 }
 
-/** Amounts in two currencies do not compare, so the one with the most entries comes first. */
+/** Amounts in two currencies do not compare, so the one with the most units sold comes first. */
 export async function readProceedsByCurrency(
   handle: SqlHandle,
   scope: SalesScope,
@@ -178,6 +184,6 @@ export async function readProceedsByCurrency(
     .from(salesTotals)
     .where(and(eq(salesTotals.measure, "proceeds"), matchScope(scope)))
     .groupBy(salesTotals.code)
-    .orderBy(sql`count(*) desc`, salesTotals.code);
+    .orderBy(sql`sum(${salesTotals.unitCount}) desc`, salesTotals.code);
   return rows.map(row => ({ key: row.key, ...toSalesAmount(row) }));
 }
