@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import {
+  createProject,
   expect,
   fillField,
   getVisibleText,
@@ -107,4 +108,55 @@ test("an unknown link says so", async ({ page }) => {
   await expect(
     getVisibleText(page, "Fixfinch can’t open this link."),
   ).toBeVisible();
+});
+
+test("a system search result opens its item", async ({ page }) => {
+  await page.goto("/?seed=sample");
+  const result = await page.waitForFunction(() =>
+    [...(globalThis.fakeSystem?.searchEntries.values() ?? [])].find(({ url }) =>
+      url.includes("/item/"),
+    ),
+  );
+  const { url, title } = (await result.jsonValue())!;
+
+  await openLink(page, url);
+
+  await expect(getVisibleText(page, title)).toBeVisible();
+});
+
+test("a link prefills the composer and files nothing by itself", async ({
+  page,
+}) => {
+  await page.goto("/");
+  await createProject(page, "Tide Log");
+
+  await openLink(page, "fixfinch://new?title=Map+is+blank");
+  await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue(
+    "Map is blank",
+  );
+  await pressButton(page, "Close");
+
+  await expect(
+    page.getByRole("button", { name: /^Open bugs\W*0/ }),
+  ).toBeVisible();
+});
+
+test("a link does not discard a share that is being edited", async ({
+  page,
+}) => {
+  await page.goto("/?seed=sample&share=1");
+  await fillField(page, "Title", "Chart overlaps the legend");
+
+  await openLink(page, "fixfinch://trends");
+  await expect(
+    page.getByRole("tab", {
+      name: "Trends",
+      selected: true,
+      includeHidden: true,
+    }),
+  ).toBeAttached();
+
+  await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue(
+    "Chart overlaps the legend",
+  );
 });

@@ -6,9 +6,9 @@ import { RowGroup } from "../../components/Card";
 import { ListRow } from "../../components/ListRow";
 import { Notice } from "../../components/Notice";
 import { ProjectIcon } from "../../components/ProjectIcon";
-import { OptionSheet } from "../../components/sheets/OptionSheet";
 import { Skeleton } from "../../components/Skeleton";
 import type { Project } from "../../domain/records";
+import { ProjectSheet } from "../items/fields/ProjectSheet";
 
 interface ProjectFieldProps {
   projectsQuery: UseQueryResult<Project[]>;
@@ -63,15 +63,10 @@ export function ProjectField({
         />
       </RowGroup>
       {isChoosing && (
-        <OptionSheet
+        <ProjectSheet
           title={t("system.project")}
-          options={projects.map(option => ({
-            value: option.id,
-            label: option.name,
-            leading: <ProjectIcon project={option} size={28} />,
-          }))}
-          value={project.id}
-          onSelect={onChange}
+          projectId={project.id}
+          onChange={({ id }) => onChange(id)}
           onClose={() => setIsChoosing(false)}
         />
       )}

@@ -1,6 +1,7 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { Notice } from "../../components/Notice";
 import { Screen, ScrollContent } from "../../components/Screen";
@@ -17,6 +18,7 @@ import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useDatabase, useServices } from "../../state/contexts";
 import { saveQueueEntry } from "../../system/applyQueue";
 import { removeQueueEntry } from "../../system/queueEntries";
+import { MAX_TEXT_WIDTH, SPACING } from "../../theme/tokens";
 import type { ScreenProps } from "../routes";
 import { ItemField } from "./ItemField";
 import { ProjectField } from "./ProjectField";
@@ -139,15 +141,18 @@ export function ShareScreen({
           onPress={submitForm}
         />
       </ScreenHeader>
-      <ScrollContent>
-        {saveError !== undefined && (
+      {/* Outside the scrolling content, so that it shows however far the user has scrolled. */}
+      {saveError !== undefined && (
+        <View style={styles.error}>
           <Notice
             icon="triangle-exclamation"
             color="danger"
             title={t("system.share.saveFailed")}
             message={saveError}
           />
-        )}
+        </View>
+      )}
+      <ScrollContent>
         {images.length > 0 && (
           <SharedImages
             images={images}
@@ -209,3 +214,13 @@ export function ShareScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  error: {
+    width: "100%",
+    maxWidth: MAX_TEXT_WIDTH + 2 * SPACING.lg,
+    alignSelf: "center",
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+});

@@ -4,9 +4,7 @@
 
     <uses-permission android:name="android.permission.INTERNET" />
 
-    <!-- Libraries declare these for features that Fixfinch does not use. -->
-    <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
-    <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
+    <!-- react-native-fs declares it, but Fixfinch writes only to its own storage. -->
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
     <queries>

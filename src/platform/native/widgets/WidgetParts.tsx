@@ -21,6 +21,8 @@ export const SUMMARY_TEXT_HEIGHT = 112;
 const MIN_CHART_HEIGHT = 6;
 const MIN_BAR_HEIGHT = 2;
 const DIVIDER_HEIGHT = 1;
+/** Per font size. A shorter text view would cut off descenders, so this one overflows its centring parent. */
+const POPPINS_LINE_BOX = 1.7;
 
 const STYLES = {
   centered: { justifyContent: "center" },
@@ -47,7 +49,12 @@ function WidgetText({ text, variant, color }: WidgetTextProps): ReactElement {
         truncate="END"
         // The widget is a bitmap of a fixed size.
         allowFontScaling={false}
-        style={{ fontSize, fontFamily, color }}
+        style={{
+          fontSize,
+          fontFamily,
+          color,
+          height: fontSize * POPPINS_LINE_BOX,
+        }}
       />
     </FlexWidget>
   );
