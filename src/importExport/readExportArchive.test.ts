@@ -1,4 +1,4 @@
-import { strFromU8, strToU8 } from "fflate";
+import { strFromU8, strToU8, zipSync } from "fflate";
 import {
   createImportExportDevice,
   unzipTexts,
@@ -200,4 +200,38 @@ it("skips an item outside any project's directory", async () => {
   expect(batch.skipped).toEqual([
     { reason: "outsideProject", label: "other/items/a.md" },
   ]);
+});
+
+it("lists the items of a project that cannot be read as skipped", async () => {
+  const { texts, previewFile } = await createExportedDevice();
+  const broken = { "tide-log/project.md": "# Tide Log" };
+
+  const { batch } = await previewFile(
+    "a.zip",
+    zipTexts({ ...texts, ...broken }),
+  );
+
+  expect(batch.skipped.map(notice => notice.label)).toEqual([
+    "tide-log/project.md",
+    ITEM_PATH,
+  ]);
+});
+
+it("reads an archive with more entries than a plain zip can count", async () => {
+  const { texts, previewFile } = await createExportedDevice();
+  const emptyFiles = Array.from({ length: 66_000 }, (_, index) => [
+    `other/${index}`,
+    new Uint8Array(),
+  ]);
+  const documents = Object.entries(texts).map(([path, text]) => [
+    path,
+    strToU8(text),
+  ]);
+  const archive = zipSync(Object.fromEntries([...emptyFiles, ...documents]), {
+    level: 0,
+  });
+
+  const { records } = await previewFile("backup.zip", archive);
+
+  expect(records.unchanged).toHaveLength(4);
 });

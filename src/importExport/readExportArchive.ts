@@ -5,6 +5,7 @@ import { ImportBatch } from "./importBatch";
 import { ImportError } from "./importError";
 import { MAX_ARCHIVE_TEXT_BYTES, MAX_DOCUMENT_BYTES } from "./limits";
 import {
+  ATTACHMENT_DIRECTORY,
   ITEM_DIRECTORY,
   PROJECT_FILE,
   RELEASE_DIRECTORY,
@@ -137,17 +138,17 @@ export async function readExportArchive(
     throw new ImportError("notAnExport");
   }
 
-  // A project's own file can look like a document, as in `items/project.md` for a project named Items.
-  const belongsToProject = (path: string): boolean =>
-    projectIds.has(getDirectory(path)) ||
-    projectIds.has(getParentDirectory(path));
   for (const [index, entry] of entries.entries()) {
     const { path } = entry;
     const kind = DOCUMENT_KINDS.find(({ pattern }) => pattern.test(path));
     const projectId = kind && projectIds.get(path.replace(kind.pattern, "$1"));
+    // `items/project.md` of a project named Items, and an attached `triage.json`, only look like documents.
+    const isLookalike =
+      projectIds.has(getDirectory(path)) ||
+      getDirectory(path).endsWith(`${ATTACHMENT_DIRECTORY}/`);
     if (kind && projectId) {
       await readDocument(entry, document => kind.restore(document, projectId));
-    } else if (kind && !belongsToProject(path)) {
+    } else if (kind && !isLookalike) {
       batch.skipped.push({ reason: "outsideProject", label: path });
     }
     await checkpoint(0.05 + (0.95 * index) / entries.length);

@@ -5,6 +5,9 @@ import { concatenateBytes } from "./concatenateBytes";
 const CHUNK_BYTES = 256 * 1024;
 const DEFLATE_METHOD = 8;
 
+/** Without this origin, `unzip` reads names in a DOS code page. The mode is the high half of `attrs`. */
+const UNIX_FILE = { os: 3, attrs: 0o100644 * 0x10000 };
+
 /** Zip stores local time, so a fixed local time gives the same bytes in every time zone. */
 const ENTRY_TIME = new Date(2000, 0, 1, 12);
 
@@ -26,17 +29,16 @@ export class ZipWriter {
   ) {}
 
   async addText(entryPath: string, text: string): Promise<void> {
-    this.startEntry(entryPath, 6).push(strToU8(text), true);
+    this.startEntry(entryPath).push(strToU8(text), true);
     await this.flush(CHUNK_BYTES);
   }
 
-  /** Does not compress, because most attachments already are. */
   async addFile(
     entryPath: string,
     source: { path: string; sizeBytes: number },
     onChunk: () => Promise<void>,
   ): Promise<void> {
-    const deflater = this.startEntry(entryPath, 0);
+    const deflater = this.startEntry(entryPath);
     for (let offset = 0; offset < source.sizeBytes; offset += CHUNK_BYTES) {
       const length = Math.min(CHUNK_BYTES, source.sizeBytes - offset);
       deflater.push(
@@ -54,16 +56,19 @@ export class ZipWriter {
   }
 
   /** `Zip` keeps each entry until its end, so it gets a plain one without the deflater's buffers. */
-  private startEntry(filename: string, level: 0 | 6): ZipDeflate {
+  private startEntry(filename: string): ZipDeflate {
     const entry: ZipInputFile = {
       filename,
       size: 0,
       crc: 0,
       compression: DEFLATE_METHOD,
       mtime: ENTRY_TIME,
+      ...UNIX_FILE,
     };
     this.zip.add(entry);
-    const deflater = new ZipDeflate(filename, { level, mem: 1 });
+    // Small documents and media barely compress, and trying is slow without a JIT. The entries are
+    // still deflate streams, because some tools cannot read a streamed entry of the stored method.
+    const deflater = new ZipDeflate(filename, { level: 0, mem: 1 });
     deflater.ondata = (error, chunk, isFinal) => {
       entry.size = deflater.size;
       entry.crc = deflater.crc;

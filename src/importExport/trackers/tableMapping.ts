@@ -50,10 +50,14 @@ export function getCells(
   columns: TableMapping["columns"],
   field: ColumnField,
 ): string[] {
-  return cells
-    .filter((_, index) => columns[index] === field)
-    .map(cell => cell.trim())
-    .filter(Boolean);
+  // Searching `columns` is much faster than visiting each of a wide table's cells.
+  const values: string[] = [];
+  let index = columns.indexOf(field);
+  while (index >= 0) {
+    values.push(cells[index]?.trim() ?? "");
+    index = columns.indexOf(field, index + 1);
+  }
+  return values.filter(Boolean);
 }
 
 /** The returned function reads a column by its header, and gives "" when there is none. */
