@@ -38,3 +38,20 @@ captureScreens("store link", async (page, capture) => {
   await openTab(page, "Settings");
   await capture("store-settings");
 });
+
+captureScreens("store states", async (page, capture) => {
+  await page.goto("/");
+  await openTab(page, "Inbox");
+  await capture("store-not-connected");
+  await page.goto("/?seed=sample&storeFailure=role");
+  await openTab(page, "Inbox");
+  await capture("store-not-permitted");
+  await page.goto("/?seed=sample&storeFailure=agreement:beta");
+  await openTab(page, "Inbox");
+  await capture("store-failure-notice");
+  await page.evaluate(() => {
+    fakeStore.latencyMs = 10_000;
+  });
+  await pressButton(page, "Try again");
+  await capture("store-refreshing");
+});

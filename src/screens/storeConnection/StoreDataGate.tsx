@@ -157,7 +157,7 @@ const styles = StyleSheet.create({
   // Drawn in the header's padding, so that a refresh moves no content.
   progress: {
     position: "absolute",
-    top: -SPACING.xs,
+    top: -SPACING.sm,
     left: SPACING.lg,
     right: SPACING.lg,
   },
