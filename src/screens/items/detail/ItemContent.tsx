@@ -96,7 +96,7 @@ export function ItemContent({
           <ItemPropertyChips item={item} onChange={saveChanges} />
         </ChipGroup>
         {hasBody ? (
-          // Screen readers reach the links and checkboxes inside, and edit from the header.
+          // Screen readers reach the links and checkboxes inside, and edit through the title's button.
           <Pressable
             accessible={false}
             tabIndex={-1}

@@ -23,6 +23,7 @@ import { useStoredState } from "../../../hooks/useStoredState";
 import type { ScreenProps } from "../../routes";
 import { ItemDetail } from "../detail/ItemDetailScreen";
 import { useItemUpdates } from "../useItemUpdates";
+import { DetailPlaceholder } from "./DetailPlaceholder";
 import { EmptyItemList } from "./EmptyItemList";
 import { FilterBar } from "./FilterBar";
 import { ItemRows } from "./ItemRows";
@@ -100,7 +101,9 @@ export function ItemListScreen({
   const openComposer = (): void =>
     navigation.navigate("ItemComposer", { projectId, kind });
 
-  const detail = openItemId && (
+  const detail = !openItemId ? (
+    <DetailPlaceholder />
+  ) : (
     <ItemDetail
       key={openItemId}
       itemId={openItemId}

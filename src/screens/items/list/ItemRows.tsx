@@ -10,6 +10,7 @@ import { GroupedCell } from "../../../components/Card";
 import { useListPadding } from "../../../components/Screen";
 import type { ItemSummary } from "../../../domain/items";
 import { useSyncRefreshControl } from "../../../hooks/useSyncRefreshControl";
+import { SPACING } from "../../../theme/tokens";
 import { SwipeableItemRow, type RowAction } from "./SwipeableItemRow";
 
 interface ItemRowsProps {
@@ -63,7 +64,10 @@ export function ItemRows({
       )}
       // An edit moves its item to the top, and the viewport must not follow it.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={useListPadding({ hasFab: true })}
+      contentContainerStyle={{
+        ...useListPadding({ hasFab: true }),
+        paddingTop: SPACING.sm,
+      }}
       refreshControl={useSyncRefreshControl()}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}

@@ -20,6 +20,8 @@ import { createThemedStyles } from "../../../theme/useTheme";
 /** Releasing the row at least this far to the left runs the action. */
 const ACTION_WIDTH = 88;
 const ACTIVATION_DISTANCE = 12;
+/** A flick counts with the distance that it would cover in this time. */
+const PROJECTION_SECONDS = 0.04;
 
 export type RowAction = "open" | "select" | "stage";
 
@@ -56,7 +58,9 @@ function ItemRowWithSwipe({
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onUpdate: event => offset.set(Math.min(event.translationX, 0)),
     onDeactivate: event => {
-      if (!event.canceled && event.translationX <= -ACTION_WIDTH) {
+      const projectedOffset =
+        event.translationX + event.velocityX * PROJECTION_SECONDS;
+      if (!event.canceled && projectedOffset <= -ACTION_WIDTH) {
         scheduleOnRN(toggleStaged);
       }
       offset.set(withTiming(0, { duration: TRANSITION_MS }));
