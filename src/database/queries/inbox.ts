@@ -7,7 +7,6 @@ import {
   eq,
   gte,
   isNull,
-  min,
   or,
   sql,
   type SQL,
@@ -23,7 +22,7 @@ import { FIRST_IMPORT_DAY_COUNT, type InboxFilter } from "../../domain/inbox";
 import type { RecordType } from "../../domain/records";
 import type { PageRequest, SqlHandle } from "../database";
 import { betaFeedback, reviews } from "../schema/store";
-import { items, projects } from "../schema/tracker";
+import { items } from "../schema/tracker";
 import { triageEntries } from "../schema/triage";
 import { readBetaGroups } from "./betaGroups";
 import {
@@ -49,26 +48,40 @@ export const INBOX_RECORD_TYPES: RecordType[] = [
 ];
 
 const DAY_MS = 24 * 3_600_000;
+/** Enough records that replies and edits leave one of them untouched. */
+const FIRST_IMPORT_SAMPLE_SIZE = 100;
 
 type Page = PageRequest<FeedbackCursor>;
 
+type FeedbackTable = typeof reviews | typeof betaFeedback;
+
 /**
- * Matches feedback that is neither linked nor dismissed, nor old at its project's
- * first import. The oldest `updatedAt` dates that import, because a refresh
- * rewrites only the records that changed.
+ * A refresh rewrites only the records that changed, so a project's oldest
+ * feedback still has the `updatedAt` of its first import.
  */
+function readFirstImports(
+  handle: SqlHandle,
+  table: FeedbackTable,
+): Promise<[projectId: string, importedAt: string][]> {
+  return handle.values(sql`
+    select * from (
+      select id, (
+        select min(updated_at) from (
+          select updated_at from ${table} where project_id = projects.id
+          order by created_date limit ${FIRST_IMPORT_SAMPLE_SIZE})
+      ) as imported_at from projects)
+    where imported_at is not null`);
+}
+
+/** Matches feedback that is neither linked nor dismissed, nor old at its project's first import. */
 async function buildUntriagedCondition(
   handle: SqlHandle,
-  table: typeof reviews | typeof betaFeedback,
+  table: FeedbackTable,
 ): Promise<SQL | undefined> {
-  const imports = await handle
-    .select({ projectId: projects.id, importedAt: min(table.updatedAt) })
-    .from(projects)
-    .innerJoin(table, eq(table.projectId, projects.id))
-    .groupBy(projects.id);
-  const recentConditions = imports.map(({ projectId, importedAt }) => {
+  const imports = await readFirstImports(handle, table);
+  const recentConditions = imports.map(([projectId, importedAt]) => {
     const cutoff = new Date(
-      Date.parse(String(importedAt)) - FIRST_IMPORT_DAY_COUNT * DAY_MS,
+      Date.parse(importedAt) - FIRST_IMPORT_DAY_COUNT * DAY_MS,
     );
     return and(
       eq(table.projectId, projectId),

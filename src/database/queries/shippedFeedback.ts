@@ -108,6 +108,9 @@ export async function readRegressions(
       .filter(({ crash, fix }) => isRegression(crash, fix))
       .map(({ crash, fix }) => [crash.id, fix]),
   );
+  if (fixesByCrashId.size === 0) {
+    return [];
+  }
   const rows = await readBetaGroups(handle, {
     where: inList(id, [...fixesByCrashId.keys()]),
   });

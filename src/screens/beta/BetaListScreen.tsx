@@ -82,11 +82,11 @@ export function BetaListScreen({
                   onChange={setKind}
                 />
                 <FeedbackList
-                  key={kind}
+                  filter={kind}
                   query={query}
                   selection={selection}
                   emptyState={emptyState}
-                  refreshControl={refreshControl}
+                  storeRefreshControl={refreshControl}
                 />
               </>
             )}

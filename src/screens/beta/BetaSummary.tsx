@@ -46,7 +46,9 @@ export function BetaSummary({
         )
       }
       title={getReportTitle(t, group.report)}
-      titleAccessory={<BetaKindBadge group={group} />}
+      titleAccessory={
+        group.report.kind === "crash" && <BetaKindBadge group={group} />
+      }
       text={
         fix
           ? t("inbox.fix.regressionMessage", { version: fix.version })

@@ -64,24 +64,27 @@ function FeedbackCardContent({
   isSelected,
   onOpen,
 }: FeedbackCardProps): ReactNode {
-  const screenshots = "group" in entry ? entry.group.report.screenshots : [];
+  const [screenshot] = "group" in entry ? entry.group.report.screenshots : [];
   return (
     <Card isSelected={isSelected} style={styles.card}>
-      <Touchable
-        aria-selected={isSelected}
-        onPress={() => onOpen(entry)}
-        style={styles.summary}>
-        {"review" in entry ? (
-          <ReviewSummary entry={entry} project={project} />
-        ) : (
-          <BetaSummary entry={entry} project={project} />
+      <Row style={styles.top}>
+        <Touchable onPress={() => onOpen(entry)} style={styles.summary}>
+          {"review" in entry ? (
+            <ReviewSummary entry={entry} project={project} />
+          ) : (
+            <BetaSummary entry={entry} project={project} />
+          )}
+        </Touchable>
+        {screenshot && (
+          <View style={styles.screenshot}>
+            <AssetGallery
+              assets={[screenshot]}
+              tileWidth={56}
+              tileHeight={100}
+            />
+          </View>
         )}
-      </Touchable>
-      {screenshots.length > 0 && (
-        <View style={styles.screenshots}>
-          <AssetGallery assets={screenshots} tileWidth={56} tileHeight={88} />
-        </View>
-      )}
+      </Row>
       {/* The list recycles cards; the key keeps an open sheet from passing to another entry. */}
       <ActionChips key={entry.id} entry={entry} isDismissible={isDismissible} />
     </Card>
@@ -93,8 +96,9 @@ export const FeedbackCard = memo(FeedbackCardContent);
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, marginBottom: SPACING.md },
-  summary: { padding: CARD_PADDING, paddingBottom: 6 },
-  screenshots: { paddingHorizontal: CARD_PADDING, paddingVertical: SPACING.xs },
+  top: { alignItems: "flex-start" },
+  summary: { flex: 1, padding: CARD_PADDING, paddingBottom: 6 },
+  screenshot: { padding: CARD_PADDING, paddingLeft: 0, paddingBottom: 6 },
   actions: {
     alignItems: "flex-start",
     paddingLeft: CARD_PADDING,

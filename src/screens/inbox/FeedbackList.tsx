@@ -1,12 +1,15 @@
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import type { RefreshControlProps } from "react-native";
 import { EmptyState, type EmptyStateProps } from "../../components/EmptyState";
+import { ListCell } from "../../components/ListCell";
 import { QueryView } from "../../components/QueryView";
 import { ScrollContent, useListPadding } from "../../components/Screen";
 import { getEntryKey, type FeedbackEntry } from "../../domain/feedbackEntry";
 import type { Project } from "../../domain/records";
 import type { PagedQuery } from "../../hooks/useDatabaseQuery";
+import { useStoreConnection } from "../../hooks/useStoreConnection";
+import { useSyncRefreshControl } from "../../hooks/useSyncRefreshControl";
 import { FeedbackCard } from "./FeedbackCard";
 import { getListKey, type EntrySelection } from "./useEntrySelection";
 
@@ -15,25 +18,36 @@ export const CARD_SKELETON = [150, 150, 150, 150];
 interface FeedbackListProps {
   query: PagedQuery<FeedbackEntry>;
   selection: EntrySelection;
+  /** The list scrolls to its top when this changes. */
+  filter?: unknown;
   emptyState: EmptyStateProps;
   /** Scrolls with the cards. */
   header?: ReactElement;
   /** With these, each card names its project. */
   projects?: Project[];
   isDismissible?: boolean;
-  refreshControl?: ReactElement<RefreshControlProps>;
+  storeRefreshControl?: ReactElement<RefreshControlProps>;
 }
 
 export function FeedbackList({
   query,
   selection: { selectedEntry, openEntry },
+  filter,
   emptyState,
   header,
   projects,
   isDismissible,
-  refreshControl,
+  storeRefreshControl,
 }: FeedbackListProps): ReactNode {
   const padding = useListPadding();
+  const { isConnected } = useStoreConnection();
+  const syncRefreshControl = useSyncRefreshControl();
+  // A device without the key gets its feedback from the one that has it.
+  const refreshControl = isConnected ? storeRefreshControl : syncRefreshControl;
+  const listRef = useRef<FlashListRef<FeedbackEntry>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [filter]);
 
   function renderEntry({ item: entry }: { item: FeedbackEntry }): ReactElement {
     const { projectId } = getEntryKey(entry);
@@ -57,8 +71,10 @@ export function FeedbackList({
           </ScrollContent>
         ) : (
           <FlashList
+            ref={listRef}
             data={entries}
             renderItem={renderEntry}
+            CellRendererComponent={ListCell}
             keyExtractor={getListKey}
             getItemType={entry => getEntryKey(entry).source}
             onEndReached={query.loadNextPage}

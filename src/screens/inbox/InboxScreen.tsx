@@ -110,13 +110,13 @@ export function InboxScreen(): ReactNode {
                   />
                 )}
                 <FeedbackList
-                  key={filter}
+                  filter={filter}
                   query={query}
                   selection={selection}
                   projects={projects}
                   isDismissible
                   emptyState={emptyState}
-                  refreshControl={refreshControl}
+                  storeRefreshControl={refreshControl}
                 />
               </>
             )}

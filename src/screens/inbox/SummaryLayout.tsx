@@ -47,7 +47,7 @@ export function SummaryLayout({
         <AppText variant="bodyMedium" grows numberOfLines={3}>
           {title}
         </AppText>
-        <Row style={styles.accessory}>{titleAccessory}</Row>
+        {titleAccessory && <Row style={styles.accessory}>{titleAccessory}</Row>}
       </Row>
       {text !== "" && (
         <AppText variant="label" color="textMuted" numberOfLines={3}>

@@ -66,11 +66,11 @@ export function ReviewListScreen({
                   onChange={setFilter}
                 />
                 <FeedbackList
-                  key={JSON.stringify(filter)}
+                  filter={filter}
                   query={query}
                   selection={selection}
                   header={<RatingDistribution counts={counts} />}
-                  refreshControl={refreshControl}
+                  storeRefreshControl={refreshControl}
                   emptyState={{
                     icon: "filter",
                     title: t("reviews.noMatch.title"),

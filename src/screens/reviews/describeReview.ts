@@ -23,7 +23,7 @@ export function describeFix(
   const isBug = item.kind === "bug";
   return {
     badge: t(isBug ? "inbox.fix.fixedIn" : "inbox.fix.shippedIn", { version }),
-    prompt: t("inbox.fix.prompt", { title: item.title }),
+    prompt: t(isBug ? "inbox.fix.fixedPrompt" : "inbox.fix.shippedPrompt"),
     action: t(isBug ? "inbox.action.tellFixed" : "inbox.action.tellShipped"),
     reply: t(isBug ? "reviews.reply.fixedText" : "reviews.reply.shippedText", {
       version,
