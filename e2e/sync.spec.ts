@@ -28,9 +28,7 @@ const test = baseTest.extend<{ deviceB: Page }>({
       await signIn(device, email, () => server.readSignInCode(email));
     }
     await runTest(deviceB);
-    // Leaving the page closes its socket properly, which closing the context does not.
     await Promise.all(
-      [page, deviceB].map(device => device.goto("about:blank")),
     );
     await context.close();
   },
