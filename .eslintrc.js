@@ -32,7 +32,7 @@ module.exports = {
   root: true,
   extends: "@react-native",
   plugins: ["i18next", "import"],
-  ignorePatterns: [".cache", "generated", "server", "test-results", "vendor"],
+  ignorePatterns: [".cache", "generated", "/server", "test-results", "vendor"],
   settings: {
     "import/resolver": { node: { extensions: [".js", ".ts", ".tsx"] } },
   },

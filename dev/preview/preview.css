@@ -31,3 +31,8 @@ body,
   outline: none;
   scrollbar-width: none;
 }
+
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -8,6 +8,7 @@ import { Screen, ScrollContent } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { Section } from "../../components/Section";
 import { FormTextField } from "../../components/TextField";
+import { updateProject } from "../../database/updateProject";
 import { writeRecords } from "../../database/writeRecords";
 import { APP_PLATFORMS } from "../../domain/projects";
 import type { Project } from "../../domain/records";
@@ -48,7 +49,7 @@ function ProjectForm({ project, onSaved }: ProjectFormProps): ReactNode {
         if (!project) {
           return writer.create("project", { ...fields, createdAt: writer.now });
         }
-        await writer.update("project", [project.id], pickChanges(fields));
+        await updateProject(writer, project.id, pickChanges(fields));
         return project.id;
       });
       clearDraft();
