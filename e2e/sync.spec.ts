@@ -28,8 +28,6 @@ const test = baseTest.extend<{ deviceB: Page }>({
       await signIn(device, email, () => server.readSignInCode(email));
     }
     await runTest(deviceB);
-    await Promise.all(
-    );
     await context.close();
   },
 });
