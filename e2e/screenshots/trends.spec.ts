@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
-import { openSampleProject, openTab, pressButton } from "../support/test";
+import { importSampleApps } from "../support/importSampleApps";
+import { createProject, openSampleProject, openTab, pressButton } from "../support/test";
 import { captureScreens } from "./captureScreens";
 
 async function scrollToEnd(page: Page) {
@@ -49,4 +50,42 @@ captureScreens("metrics", async (page, capture) => {
   await pressButton(page, "Back");
   await pressButton(page, /^Versions/);
   await capture("versions");
+});
+
+captureScreens("dashboards without an app", async (page, capture) => {
+  await page.goto("/");
+  await createProject(page, "Side project");
+  await scrollToEnd(page);
+  await capture("overview-not-linked");
+  await pressButton(page, /^Sales/);
+  await capture("trends-not-connected");
+});
+
+captureScreens("dashboards with missing data", async (page, capture) => {
+  await page.clock.setSystemTime("2027-01-10T20:00:00Z");
+  await page.goto("/?storeData=none&storeFailure=role:versions");
+  await page.getByText("No projects yet").waitFor();
+  await page.evaluate(() => {
+    const row = { sku: "TIDELOG", productType: "1F", proceeds: "2.10", currency: "USD" };
+    fakeStore.setSalesRows("2027-01-09", [{ ...row, units: 9 }, { ...row, units: 0 }]);
+    fakeStore.setSalesRows("2027-01-07", [{ ...row, units: -2 }]);
+    fakeStore.setSalesRows("2027-01-06", null);
+    fakeStore.setSalesRows("2027-01-05", [{ ...row, units: 4 }]);
+  });
+  await importSampleApps(page);
+  await pressButton(page, /Tide Log/);
+  await page.getByText(/^Updated/).filter({ visible: true }).waitFor();
+  await scrollToEnd(page);
+  await capture("overview-missing-data");
+  for (const name of ["Analytics", "Performance", "Versions"]) {
+    await pressButton(page, new RegExp(`^${name}`));
+    await capture(`${name.toLowerCase()}-missing`);
+    await pressButton(page, "Back");
+  }
+  await pressButton(page, /^Sales/);
+  await page.getByRole("radio", { name: "7 days" }).click();
+  await openTab(page, "Proceeds");
+  await capture("trends-gaps");
+  await openTab(page, "Calendar view");
+  await capture("trends-gaps-calendar");
 });

@@ -26,7 +26,7 @@ const STATES_BY_STAGE = {
 
 export type VersionStage = keyof typeof STATES_BY_STAGE | "unknown";
 
-export function getVersionStage(state: string): VersionStage {
+function getVersionStage(state: string): VersionStage {
   const [stage = "unknown"] =
     Object.entries(STATES_BY_STAGE).find(([, states]) =>
       states.includes(state),

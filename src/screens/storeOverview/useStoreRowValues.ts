@@ -7,6 +7,7 @@ import {
   readStoreHighlights,
 } from "../../database/queries/storeHighlights";
 import { selectCurrency } from "../../database/queries/trends";
+import { countUnknownDays } from "../../domain/periods";
 import type { Project } from "../../domain/records";
 import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
 import { useFormatSalesAmount } from "../trends/useFormatSalesAmount";
@@ -33,7 +34,6 @@ function useReviewsValue(project: Project): string | undefined {
 /** The proceeds in one currency, marked when there are others; for a free app, its downloads. */
 function useSalesValue(project: Project): string | undefined {
   const { t } = useTranslation();
-  const { count } = useValueFormats();
   const formatSalesAmount = useFormatSalesAmount();
   const [{ preferredCurrency }] = useTrendsView();
   const { data: downloads } = useRecentDownloads(project);
@@ -45,18 +45,24 @@ function useSalesValue(project: Project): string | undefined {
   if (!proceeds || !downloads) {
     return undefined;
   }
+  const hasUnknownDays = countUnknownDays(downloads.days) > 0;
   const total = selectCurrency(proceeds, preferredCurrency);
+  const { amount, isApproximate } = total ?? downloads;
+  const amountText = formatSalesAmount(
+    { amount, isApproximate: isApproximate || hasUnknownDays },
+    total?.key,
+  );
   if (!total) {
     return t("trends.overview.monthUnits", {
-      count: Number(downloads.amount),
-      amount: count.format(Number(downloads.amount)),
+      count: Number(amount),
+      amount: amountText,
     });
   }
   return t(
     `trends.overview.${
       proceeds.length > 1 ? "monthProceedsAndMore" : "monthProceeds"
     }`,
-    { amount: formatSalesAmount(total, total.key) },
+    { amount: amountText },
   );
 }
 

@@ -101,3 +101,11 @@ test("withholds the overview's 7-day downloads while a report is missing", async
 
   expect(await screen.findByText("Waiting for reports")).toBeOnTheScreen();
 });
+
+test("marks the overview's 30-day proceeds as approximate while a report is missing", async () => {
+  const { services, projectId } = await arrangeSales([{ proceeds: "2.1" }]);
+
+  await renderApp(services, { name: "ProjectOverview", params: { projectId } });
+
+  expect(await screen.findByText("≈ $4.20 in 30 days")).toBeOnTheScreen();
+});
