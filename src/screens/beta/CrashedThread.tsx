@@ -9,12 +9,23 @@ import { ListRow } from "../../components/ListRow";
 import { Notice } from "../../components/Notice";
 import { Section } from "../../components/Section";
 import { Column, Row } from "../../components/Stack";
-import { extractReadableFrames } from "../../domain/crashFrames";
+import {
+  extractReadableFrames,
+  type ReadableFrame,
+} from "../../domain/crashFrames";
 import type { AssetFile, BetaFeedback } from "../../domain/records";
 import { useFormatters } from "../../state/contexts";
 import { CrashLogView } from "./CrashLogView";
 
-const MAX_FRAME_COUNT = 6;
+const MIN_FRAME_COUNT = 6;
+const MAX_FRAME_COUNT = 16;
+
+/** Reaches down to the app's own code, which an abort buries under the system's frames. */
+function selectTopFrames(frames: ReadableFrame[]): ReadableFrame[] {
+  const candidates = frames.slice(0, MAX_FRAME_COUNT);
+  const appIndex = candidates.findIndex(frame => frame.isAppExecutable);
+  return candidates.slice(0, Math.max(MIN_FRAME_COUNT, appIndex + 2));
+}
 
 function LogCard({
   log,
@@ -29,7 +40,7 @@ function LogCard({
   const navigation = useNavigation();
   const { formatBytes } = useFormatters();
   const share = useShareAsset(log);
-  const frames = extractReadableFrames(text).slice(0, MAX_FRAME_COUNT);
+  const frames = selectTopFrames(extractReadableFrames(text));
   return (
     <RowGroup>
       {frames.length > 0 && (

@@ -76,7 +76,7 @@ function FeedbackCardContent({
           )}
         </Touchable>
         {screenshot && (
-          <View style={styles.screenshot}>
+          <View key={screenshot.assetId} style={styles.screenshot}>
             <AssetGallery
               assets={[screenshot]}
               tileWidth={56}

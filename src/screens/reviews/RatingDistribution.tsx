@@ -3,14 +3,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
+import { useValueFormats } from "../../components/charts/useValueFormats";
 import { ProgressBar } from "../../components/ProgressBar";
 import { Column, Row } from "../../components/Stack";
 import { Stars } from "../../components/Stars";
 import type { ReviewCounts } from "../../database/queries/reviews";
 import { useFormatters } from "../../state/contexts";
 import { SPACING } from "../../theme/tokens";
-
-const ONE_DECIMAL = { minimumFractionDigits: 1, maximumFractionDigits: 1 };
 
 export function RatingDistribution({
   counts: { total, byRating },
@@ -19,10 +18,11 @@ export function RatingDistribution({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const { formatRating } = useValueFormats();
   const average =
     byRating.reduce((sum, { rating, count }) => sum + rating * count, 0) /
     total;
-  const averageText = formatNumber(average, ONE_DECIMAL);
+  const averageText = formatRating(average);
   const distribution = byRating
     .map(({ rating, count }) =>
       t("reviews.summary.ratingCount", {
@@ -80,6 +80,6 @@ export function RatingDistribution({
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.md },
   average: { maxWidth: "45%" },
-  numbers: { alignItems: "flex-end" },
+  numbers: { alignItems: "flex-end", paddingVertical: SPACING.xs / 2 },
   bars: { alignSelf: "stretch", justifyContent: "space-around" },
 });
