@@ -73,3 +73,13 @@ it("works through an index backlog until it finds an old item", async () => {
     await screen.findByText("1 result", {}, { timeout: 30_000 }),
   ).toBeVisible();
 });
+
+it("shows a similar item while a title is typed in the composer", async () => {
+  const { services, database, projectId } = await createDeviceWithItem();
+  await insertItem(database, projectId, { title: "Widget is blank" });
+  await renderApp(services, { name: "ItemComposer", params: { projectId } });
+
+  await fillField("Title", "Blank widgets at midnight");
+
+  expect(await screen.findByText("Widget is blank")).toBeVisible();
+});
