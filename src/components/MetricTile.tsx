@@ -6,7 +6,7 @@ import { createThemedStyles, useTheme } from "../theme/useTheme";
 import { AppText } from "./AppText";
 import { Column } from "./Stack";
 
-const MIN_TILE_WIDTH = 96;
+const MIN_TILE_WIDTH = 80;
 
 export function MetricTile({
   label,

@@ -13,7 +13,6 @@ import { ToastHost } from "../components/toast";
 import { useLayout } from "../hooks/useLayout";
 import type { Routes } from "../screens/routes";
 import { useTheme } from "../theme/useTheme";
-import { useLinking } from "./linking";
 import { RootStack } from "./RootStack";
 import { TabButtons, type TabName } from "./TabButtons";
 
@@ -46,7 +45,6 @@ export function AppNavigation({
     <NavigationContainer
       ref={navigation}
       theme={navigationTheme}
-      linking={useLinking()}
       initialState={initialState}
       documentTitle={{ enabled: false }}
       onReady={updateActiveTab}

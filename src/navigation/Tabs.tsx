@@ -10,6 +10,8 @@ import type { TabRoutes } from "../screens/routes";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { TrendsScreen } from "../screens/trends/TrendsScreen";
 import { TabButtons, type TabName } from "./TabButtons";
+import { useDeepLinks } from "./useDeepLinks";
+import { useSystemQueue } from "./useSystemQueue";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -31,6 +33,9 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
 }
 
 export function Tabs(): ReactNode {
+  // The tabs stay mounted under every other screen, so they host the system's listeners.
+  useDeepLinks();
+  useSystemQueue();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Projects" component={ProjectsScreen} />

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ItemKind } from "../domain/items";
+import type { AssetFile } from "../domain/records";
+import type { QueueEntry } from "../system/queueEntries";
 
 export type TabRoutes = {
   Projects: undefined;
@@ -44,6 +46,14 @@ declare global {
       RecoveredEdits: undefined;
       StoreConnection: undefined;
       About: undefined;
+      /** `reviewId` is the record's id. */
+      ReviewReply: { reviewId: string };
+      /** `reportId` is the record id of any report in the group. */
+      BetaFeedbackDetail: { reportId: string };
+      CrashLog: { log: AssetFile };
+      ReviewersToTell: { releaseId: string };
+      RecoveredEdit: { copyId: string };
+      Share: { entry: QueueEntry };
     }
   }
 }

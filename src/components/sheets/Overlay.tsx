@@ -1,7 +1,6 @@
 // Sheets draw in a layer above the navigator. A native modal would cover the
 // toast, and iOS cannot present one modal or picker while another is closing.
 import {
-  Fragment,
   useId,
   useLayoutEffect,
   useState,
@@ -25,8 +24,14 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
       <View aria-hidden={overlays.length > 0} style={styles.content}>
         {children}
       </View>
-      {overlays.map(([id, overlay]) => (
-        <Fragment key={id}>{overlay}</Fragment>
+      {overlays.map(([id, overlay], index) => (
+        <View
+          key={id}
+          aria-hidden={index < overlays.length - 1}
+          aria-modal
+          style={StyleSheet.absoluteFill}>
+          {overlay}
+        </View>
       ))}
     </OverlayContext>
   );

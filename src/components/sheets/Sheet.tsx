@@ -115,7 +115,6 @@ export function Sheet(props: PropsWithChildren<SheetProps>): ReactNode {
   return (
     <Overlay onClose={props.onClose}>
       <View
-        aria-modal
         onAccessibilityEscape={props.onClose}
         style={StyleSheet.absoluteFill}>
         <KeyboardAvoidingView

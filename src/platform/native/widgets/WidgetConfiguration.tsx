@@ -8,10 +8,10 @@ import {
 } from "react-native";
 import type { WidgetConfigurationScreenProps } from "react-native-android-widget";
 import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
-import { createI18n } from "../../../i18n/createI18n";
 import { RADII, SPACING, THEMES, TYPOGRAPHY } from "../../../theme/tokens";
 import type { SnapshotProject } from "../../systemSnapshot";
 import {
+  createWidgetI18n,
   getProjectKey,
   readSnapshotProjects,
   renderWidget,
@@ -27,7 +27,7 @@ export function WidgetConfiguration({
 }: WidgetConfigurationScreenProps & {
   services: WidgetServices;
 }): ReactElement {
-  const [{ t }] = useState(createI18n);
+  const [{ t }] = useState(() => createWidgetI18n(services));
   const { colors } = THEMES[useColorScheme() === "dark" ? "dark" : "light"];
   const [projects, setProjects] = useState<SnapshotProject[]>([]);
   useEffect(() => {

@@ -1,8 +1,10 @@
 import dayjs from "dayjs";
 import { strFromU8 } from "fflate";
+import type { i18n as I18n } from "i18next";
 import type { ReactElement } from "react";
 import type { WidgetInfo } from "react-native-android-widget";
 import { createI18n } from "../../../i18n/createI18n";
+import { resolveLocale } from "../../../i18n/languages";
 import { THEMES, type ColorScheme } from "../../../theme/tokens";
 import type { FileSystem } from "../../files";
 import type { Services } from "../../services";
@@ -16,7 +18,15 @@ import {
 import { EmptyWidget, SnapshotWidget } from "./SnapshotWidget";
 import type { WidgetColors } from "./WidgetParts";
 
-export type WidgetServices = Pick<Services, "files" | "storage" | "clock">;
+export type WidgetServices = Pick<
+  Services,
+  "files" | "storage" | "clock" | "locale"
+>;
+
+/** The snapshot's texts come translated. The few others follow the system, like the launcher around them. */
+export function createWidgetI18n({ locale }: WidgetServices): I18n {
+  return createI18n(resolveLocale("system", locale.getLanguageTags()).language);
+}
 
 export const SNAPSHOT_PATH = `${SHARED_DIRECTORY}/snapshot.json`;
 
@@ -50,9 +60,10 @@ export async function readSnapshotProjects(
 
 /** Both themes, because the launcher switches between them without asking the app. */
 export async function renderWidget(
-  { files, storage, clock }: WidgetServices,
+  services: WidgetServices,
   widget: Omit<WidgetInfo, "screenInfo">,
 ): Promise<Record<ColorScheme, ReactElement>> {
+  const { files, storage, clock } = services;
   const projects = await readSnapshotProjects(files);
   const chosenId = storage.getString(getProjectKey(widget.widgetId));
   const project = projects.find(({ id }) => id === chosenId) ?? projects[0];
@@ -69,7 +80,7 @@ export async function renderWidget(
       />
     ) : (
       <EmptyWidget
-        message={createI18n().t("system.widgets.noProjects")}
+        message={createWidgetI18n(services).t("system.widgets.noProjects")}
         colors={colors}
       />
     );
