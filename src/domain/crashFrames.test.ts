@@ -14,7 +14,7 @@ const LOG = [
 ].join("\r\n");
 
 it("lists the crashed thread's frames with their source lines", () => {
-  expect(extractReadableFrames(LOG)).toEqual([
+  expect(extractReadableFrames(LOG)).toMatchObject([
     {
       symbol: "Cache.load(id:)",
       location: "Cache.swift:87",

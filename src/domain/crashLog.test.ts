@@ -89,8 +89,75 @@ test("identifies an unsymbolicated frame by its offset in the binary", () => {
   );
 });
 
-test("has no signature when the app's only frame is its entry point", () => {
-  expect(getSignature([SYSTEM_FRAME, MAIN_FRAME])).toBeNull();
+describe.each([
+  ["symbolicated", [MAIN_FRAME]],
+  [
+    "unsymbolicated",
+    [
+      "Tide Log \t0x102a40020 0x102a40000 + 32",
+      "Tide Log \t0x102a40010 0x102a40000 + 16",
+      "dyld \t0x1b0000010 start + 2724",
+    ],
+  ],
+])("with only the %s entry point of the app's code", (_name, entryFrames) => {
+  const signature = getSignature([SYSTEM_FRAME, ...entryFrames]);
+
+  test("groups crashes with the same system frames", () => {
+    const relocatedFrame = SYSTEM_FRAME.replace("19a2b", "18f00");
+
+    expect(signature).not.toBeNull();
+    expect(getSignature([relocatedFrame, ...entryFrames])).toBe(signature);
+  });
+
+  test("tells other system frames apart", () => {
+    expect(
+      getSignature(["UIKitCore \t0x18a000010 layout + 4", ...entryFrames]),
+    ).not.toBe(signature);
+  });
+});
+
+test("tells apart the reasons for which the system ended an idle app", () => {
+  const [watchdogSignature, fileLockSignature] = [
+    "FRONTBOARD 2343432205",
+    "RUNNINGBOARD 0xdead10cc",
+  ].map(
+    reason =>
+      summarizeCrashLog(
+        `Termination Reason: ${reason}\n${buildLog([SYSTEM_FRAME])}`,
+      ).crashSignature,
+  );
+
+  expect(watchdogSignature).not.toBe(fileLockSignature);
+});
+
+describe("an uncaught exception", () => {
+  const ABORT_FRAME = "libc++abi.dylib \t0x1f0000010 std::terminate() + 56";
+  const HANDLER_FRAME = "Tide Log \t0x102a40090 TerminateHandler() + 16";
+
+  function summarizeException(backtraceLine: string) {
+    return summarizeCrashLog(
+      `Last Exception Backtrace:\n${backtraceLine}\n\n${buildLog([
+        HANDLER_FRAME,
+        ABORT_FRAME,
+      ])}`,
+    );
+  }
+
+  test("is located where it was thrown, not in the app's handler", () => {
+    expect(summarizeException(`0  ${LOAD_FRAME}`).crashLocation).toBe(
+      "StationCache.load",
+    );
+  });
+
+  test("has no signature when its backtrace has only addresses", () => {
+    expect(
+      summarizeException("(0x18a1f2d8c 0x102a4c1f0)").crashSignature,
+    ).toBeNull();
+  });
+
+  test("has no signature when only the runtime's abort is known", () => {
+    expect(getSignature([ABORT_FRAME, MAIN_FRAME])).toBeNull();
+  });
 });
 
 test("ignores addresses, offsets and line numbers", () => {
