@@ -26,11 +26,11 @@ export function createReportArbitrary(columns: string[]) {
     .map(rows => [columns, ...rows].map(cells => cells.join("\t")).join("\n"));
 }
 
-export function returnsOrThrowsStoreError(parse: () => unknown): boolean {
-  try {
-    parse();
-    return true;
-  } catch (error) {
-    return error instanceof StoreError;
-  }
+export function resolvesOrRejectsWithStoreError(
+  parsing: Promise<unknown>,
+): Promise<boolean> {
+  return parsing.then(
+    () => true,
+    error => error instanceof StoreError,
+  );
 }

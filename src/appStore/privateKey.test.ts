@@ -72,3 +72,13 @@ test("removes the picker's copy of the key", async () => {
 
   expect(await files.getSize(file.path)).toBeUndefined();
 });
+
+test("reads a key file that an editor saved as UTF-16", async () => {
+  const files = createMemoryFiles();
+  const bytes = Buffer.from(`\ufeff${pem}`, "utf16le");
+  const file = await createPickedFile(files, "key.p8", bytes);
+
+  expect(await readKeyFile({ files, base64 }, file)).toMatchObject({
+    privateKeyPem: pem,
+  });
+});

@@ -67,7 +67,11 @@ export async function readKeyFile(
     if (file.sizeBytes > MAX_KEY_FILE_BYTES) {
       throw new InvalidKeyError("notAKey");
     }
-    const privateKeyPem = strFromU8(await files.readBytes(file.path));
+    // PEM is ASCII. Any other byte is a BOM, UTF-16 padding or binary data, on which decoding can throw.
+    const bytes = await files.readBytes(file.path);
+    const privateKeyPem = strFromU8(
+      bytes.filter(byte => byte > 0 && byte < 0x80),
+    );
     parsePrivateKey(privateKeyPem, base64);
     return {
       privateKeyPem,

@@ -36,9 +36,14 @@ export function isDue(status: RefreshStatus | undefined, now: number): boolean {
   if (!status) {
     return true;
   }
+  const { result, attemptedAt } = status;
+  // The connection can return at any moment, and the system drops requests in the background.
+  if (result.kind === "failed" && result.failure.kind === "network") {
+    return true;
+  }
   const intervalMs =
-    status.result.kind === "failed" ? RETRY_FAILURE_AFTER_MS : STALE_AFTER_MS;
-  return Math.abs(now - Date.parse(status.attemptedAt)) >= intervalMs;
+    result.kind === "failed" ? RETRY_FAILURE_AFTER_MS : STALE_AFTER_MS;
+  return Math.abs(now - Date.parse(attemptedAt)) >= intervalMs;
 }
 
 /** `lastRefreshAt` is the oldest in the scope, so that it never overstates how fresh the data is. */

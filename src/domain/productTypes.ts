@@ -1,17 +1,8 @@
-export type ProductClass =
-  | "firstDownload"
-  | "update"
-  | "redownload"
-  | "inAppPurchase"
-  | "restoredPurchase"
-  | "bundle"
-  | "unknown";
-
-/** The values of a sales report's Product Type Identifier column, Mac included. */
-export const PRODUCT_TYPES: Record<
-  Exclude<ProductClass, "unknown">,
-  string[]
-> = {
+/**
+ * The values of a sales report's Product Type Identifier column, Mac included.
+ * Any other value counts towards proceeds, but never as a download.
+ */
+export const PRODUCT_TYPES = {
   firstDownload: ["1", "1F", "1T", "1E", "1EP", "1EU", "F1"],
   update: ["7", "7F", "7T", "F7"],
   redownload: ["3", "3F", "3T", "F3"],
@@ -29,14 +20,3 @@ export const PRODUCT_TYPES: Record<
   restoredPurchase: ["IA3"],
   bundle: ["1-B", "F1-B"],
 };
-
-const CLASS_BY_PRODUCT_TYPE = new Map(
-  Object.entries(PRODUCT_TYPES).flatMap(([productClass, productTypes]) =>
-    productTypes.map(type => [type, productClass as ProductClass] as const),
-  ),
-);
-
-/** An `unknown` type counts towards proceeds, but never as a download. */
-export function getProductClass(productType: string): ProductClass {
-  return CLASS_BY_PRODUCT_TYPE.get(productType) ?? "unknown";
-}

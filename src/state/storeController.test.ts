@@ -5,13 +5,16 @@ import {
 } from "../../dev/fakeStore";
 import { APP_ID, createStoreHarness } from "../../test/createStoreHarness";
 import { createTestServices } from "../../test/createTestServices";
+import { insertProject } from "../../test/insertRecords";
 import { createSyncedPair } from "../../test/sync/createSyncedPair";
 import { syncDevices } from "../../test/sync/TestDevice";
 import { createTestClock } from "../../test/testClock";
+import { MAX_CONCURRENT_REQUESTS } from "../appStore/client/requestLimiter";
 import { loadCredentials } from "../appStore/credentials";
 import { STALE_AFTER_MS } from "../appStore/refreshStatus";
 import { openDatabase } from "../database/database";
 import { reviews } from "../database/schema/store";
+import { writeRecords } from "../database/writeRecords";
 import { createStoreController } from "./storeController";
 
 async function createDevice() {
@@ -196,4 +199,71 @@ test("stops a running refresh on disconnect", async () => {
     status: "disconnected",
     jobs: {},
   });
+});
+
+test("refreshes at once when the connection returns", async () => {
+  const { controller, store, getSummary } = await createStoreHarness();
+  store.failWith("offline");
+  await controller.refreshDueTargets();
+  store.clearFailures();
+
+  await controller.refreshDueTargets();
+
+  expect(getSummary("reviews").result).toEqual({ kind: "unchanged" });
+});
+
+test("lists the apps again when only the keychain has survived a reinstall", async () => {
+  const { services, database } = await createStoreHarness();
+  services.storage.getAllKeys().forEach(key => services.storage.remove(key));
+  const reinstalled = createStoreController(services, database);
+
+  await reinstalled.restoreConnection();
+
+  expect(reinstalled.state.getState().apps).toHaveLength(3);
+});
+
+test("keeps no apps when the key is removed during a test", async () => {
+  const { controller } = await createStoreHarness();
+  const reloading = controller.reloadApps().catch(() => {});
+  await Promise.resolve();
+
+  await Promise.all([reloading, controller.disconnect()]);
+
+  expect(controller.state.getState().apps).toEqual([]);
+});
+
+test("forgets the failure of a project that is deleted during its refresh", async () => {
+  const { controller, store, database, projectId, getSummary } =
+    await createStoreHarness();
+  jest.useFakeTimers();
+  store.latencyMs = 1000;
+  store.failWith("timeout");
+  const refreshing = controller.refresh({ category: "reviews" });
+  await jest.advanceTimersByTimeAsync(1);
+
+  await writeRecords(database, writer => writer.delete("project", [projectId]));
+  await controller.refresh({ category: "reviews" });
+  await jest.advanceTimersByTimeAsync(1000);
+  await refreshing;
+  jest.useRealTimers();
+
+  expect(getSummary("reviews").result).toBeNull();
+});
+
+test("does not queue a review refresh behind the analytics of many apps", async () => {
+  const { controller, store, database } = await createStoreHarness();
+  for (let index = 0; index < 30; index += 1) {
+    store.data.apps.push({ ...store.getApp(APP_ID), id: String(index) });
+    await insertProject(database, { storeAppId: String(index) });
+  }
+  store.requests.length = 0;
+
+  await Promise.all([
+    controller.refresh({ category: "analytics" }),
+    controller.refresh({ category: "reviews" }),
+  ]);
+
+  expect(
+    store.requests.findIndex(({ url }) => url.includes("customerReviews")),
+  ).toBeLessThan(MAX_CONCURRENT_REQUESTS);
 });

@@ -81,21 +81,38 @@ export function createStoreController(
 
   const getApi = (): StoreApi => getSession().api;
 
+  async function restoreSession(): Promise<void> {
+    // The keychain refuses reads while the phone is locked; the next foreground tries again.
+    const credentials = await loadCredentials(keychain).catch(() => null);
+    if (session) {
+      return;
+    }
+    if (credentials) {
+      activateSession(createSession(credentials));
+    } else {
+      state.setState({ status: "disconnected" });
+    }
+  }
+
+  async function reloadApps(): Promise<void> {
+    const apps = await listAppsWithIcons(getApi(), files);
+    // The user may have removed the key meanwhile.
+    if (session) {
+      state.setState({ apps });
+    }
+  }
+
   return {
     state,
+    reloadApps,
 
     async restoreConnection() {
-      // The keychain refuses reads while the phone is locked; the next foreground tries again.
-      const credentials = session
-        ? null
-        : await loadCredentials(keychain).catch(() => null);
-      if (session) {
-        return;
+      if (!session) {
+        await restoreSession();
       }
-      if (credentials) {
-        activateSession(createSession(credentials));
-      } else {
-        state.setState({ status: "disconnected" });
+      // On iOS the keychain outlives a reinstall, and the list of apps does not. The next foreground retries a failure.
+      if (session && state.getState().apps.length === 0) {
+        await reloadApps().catch(() => {});
       }
     },
 
@@ -122,8 +139,6 @@ export function createStoreController(
       activateSession(createSession(credentials));
     },
 
-    reloadApps: async () =>
-      state.setState({ apps: await listAppsWithIcons(getApi(), files) }),
     addProjects: apps => addProjectsForApps({ database, files }, apps),
     refresh: async (scope = {}) =>
       session?.refresh(scope, { isDueOnly: false }),

@@ -1,3 +1,4 @@
+import pLimit, { type LimitFunction } from "p-limit";
 import { createStoreApi } from "../appStore/client/createStoreApi";
 import type { StoreCredentials } from "../appStore/credentials";
 import {
@@ -8,6 +9,7 @@ import {
   type RefreshResult,
   type RefreshScope,
   type RefreshTarget,
+  type StoreCategory,
 } from "../appStore/refresh";
 import { isDue } from "../appStore/refreshStatus";
 import type { StoreApi } from "../appStore/storeApi";
@@ -21,10 +23,16 @@ export type StoreServices = Pick<
   "fetch" | "clock" | "base64" | "files" | "keychain" | "storage"
 >;
 
+/** Keeps the request queue short, so that one category of a large account holds up no other. */
+const MAX_JOBS_PER_CATEGORY = 3;
+
 /** The use of one key: its client, and the refreshes that run on it. */
 export class StoreSession {
   readonly api: StoreApi;
   private readonly runningJobs = new Map<string, Promise<void>>();
+  private readonly jobLimits = new Map<StoreCategory, LimitFunction>();
+  /** Of the projects that were linked at the latest `refresh` call. */
+  private targetKeys = new Set<string>();
   private isClosed = false;
 
   constructor(
@@ -63,7 +71,8 @@ export class StoreSession {
     if (!targets) {
       return;
     }
-    this.pruneStatuses(targets);
+    this.targetKeys = new Set(targets.map(getTargetKey));
+    this.pruneStatuses();
     const { refreshStatuses } = this.state.getState();
     const now = this.services.clock.now();
     await Promise.all(
@@ -82,10 +91,9 @@ export class StoreSession {
   }
 
   /** Forgets the projects that were deleted or relinked. */
-  private pruneStatuses(targets: RefreshTarget[]): void {
-    const keys = new Set(targets.map(getTargetKey));
+  private pruneStatuses(): void {
     const entries = Object.entries(this.state.getState().refreshStatuses);
-    const currentEntries = entries.filter(([key]) => keys.has(key));
+    const currentEntries = entries.filter(([key]) => this.targetKeys.has(key));
     if (currentEntries.length < entries.length) {
       this.state.setState({
         refreshStatuses: Object.fromEntries(currentEntries),
@@ -104,10 +112,11 @@ export class StoreSession {
       files: this.services.files,
       onProgress,
     };
-    const job = refreshTarget(
-      context,
-      target,
-      this.credentials.vendorNumber,
+    const limitJobs =
+      this.jobLimits.get(target.category) ?? pLimit(MAX_JOBS_PER_CATEGORY);
+    this.jobLimits.set(target.category, limitJobs);
+    const job = limitJobs(() =>
+      refreshTarget(context, target, this.credentials.vendorNumber),
     ).then(result => {
       this.runningJobs.delete(key);
       this.recordResult(target, result);
@@ -131,10 +140,10 @@ export class StoreSession {
   }
 
   private recordResult(target: RefreshTarget, result: RefreshResult): void {
-    if (this.isClosed) {
+    const key = getTargetKey(target);
+    if (this.isClosed || !this.targetKeys.has(key)) {
       return;
     }
-    const key = getTargetKey(target);
     const { refreshStatuses } = this.state.getState();
     const attemptedAt = new Date(this.services.clock.now()).toISOString();
     const lastRefreshAt =

@@ -5,7 +5,6 @@ import {
   type AnalyticsReportKind,
 } from "../parsers/analytics";
 import { parseResponse } from "../parsers/fields";
-import { decodeReport } from "../parsers/reportFile";
 import type { AnalyticsInstance, StoreApi } from "../storeApi";
 import { isStoreError, StoreError } from "../storeError";
 import { buildUrl, listResources, type Resource } from "./jsonApi";
@@ -112,12 +111,12 @@ export function createAnalyticsEndpoints(
         transport,
         `analyticsReportInstances/${id}/segments`,
       );
-      const segmentTexts: string[] = [];
+      const segmentFiles: Uint8Array[] = [];
       for (const { attributes } of segments) {
         const { url } = parseResponse(segmentSchema, attributes);
-        segmentTexts.push(decodeReport(await transport.download(url)));
+        segmentFiles.push(await transport.download(url));
       }
-      return parseAnalyticsInstance(kind, segmentTexts);
+      return parseAnalyticsInstance(kind, segmentFiles);
     },
   };
 }

@@ -15,7 +15,13 @@ const SUBMISSION_PATHS = {
   crash: "betaFeedbackCrashSubmissions",
 };
 
-// `email` is left out on purpose: a tester's address goes no further than this parse.
+// Without `email`, a tester's address reaches neither a record nor the system's HTTP cache.
+const CRASH_FIELDS = "createdDate,comment,deviceModel,osVersion,build";
+const SUBMISSION_FIELDS = {
+  screenshot: `${CRASH_FIELDS},screenshots`,
+  crash: CRASH_FIELDS,
+};
+
 const submissionSchema = z.object({
   createdDate: timestamp,
   comment: longText,
@@ -37,6 +43,7 @@ async function listSubmissions(
     transport,
     `apps/${appId}/${SUBMISSION_PATHS[kind]}`,
     {
+      [`fields[${SUBMISSION_PATHS[kind]}]`]: SUBMISSION_FIELDS[kind],
       include: "build",
       sort: "-createdDate",
     },

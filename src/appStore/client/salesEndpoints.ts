@@ -1,4 +1,3 @@
-import { decodeReport } from "../parsers/reportFile";
 import { parseSalesReport } from "../parsers/sales";
 import type { SalesReportResponse, StoreApi } from "../storeApi";
 import { isStoreError, StoreError } from "../storeError";
@@ -35,7 +34,7 @@ export function createSalesEndpoints(
         });
         return {
           status: "published",
-          rows: parseSalesReport(decodeReport(bytes)),
+          rows: await parseSalesReport(bytes),
         };
       } catch (error) {
         if (isStoreError(error, "notFound")) {

@@ -3,6 +3,7 @@ import {
   SAMPLE_APP_IDS,
   TEST_CREDENTIALS,
 } from "../../../dev/fakeStore";
+import { DOWNLOAD_ORIGIN } from "../../../dev/fakeStore/routes/http";
 import { base64 } from "../../../dev/standIns/base64";
 import { createTestClock } from "../../../test/testClock";
 import { createStoreApi } from "./createStoreApi";
@@ -21,8 +22,10 @@ function createClient({ clockOffsetMs = 0 } = {}) {
 }
 
 /** A client whose every request gets the same answer. */
-function createStubbedClient(body: string, status = 200) {
-  const fetchResource = jest.fn(async () => new Response(body, { status }));
+function createStubbedClient(body: string, status = 200, headers = {}) {
+  const fetchResource = jest.fn(
+    async () => new Response(body, { status, headers }),
+  );
   const api = createStoreApi(
     { fetch: fetchResource, clock: createTestClock(), base64 },
     TEST_CREDENTIALS,
@@ -178,4 +181,43 @@ test("holds requests over the per-minute limit until the next minute", async () 
   await jest.advanceTimersByTimeAsync(1_000);
 
   expect(await Promise.all(listings)).toHaveLength(MAX_REQUESTS_PER_MINUTE + 1);
+});
+
+test("sends a reply ahead of reads that wait for the per-minute limit", async () => {
+  jest.useFakeTimers();
+  const { api, store } = createClient();
+  const review = store.addReview(SAMPLE_APP_IDS.tideLog);
+  for (let index = 0; index < MAX_REQUESTS_PER_MINUTE + 10; index += 1) {
+    api.listApps();
+  }
+
+  api.sendReply(review.id, "Thanks");
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(review.response?.body).toBe("Thanks");
+});
+
+test("leaves the end of the hourly quota to writes", async () => {
+  const { api, fetchResource } = createStubbedClient(
+    JSON.stringify({ data: [] }),
+    200,
+    { "X-Rate-Limit": "user-hour-lim:3600;user-hour-rem:20;" },
+  );
+  await api.listApps();
+
+  await expect(api.listApps()).rejects.toMatchObject({ kind: "rateLimited" });
+  await api.deleteReply("1");
+
+  expect(fetchResource).toHaveBeenCalledTimes(2);
+});
+
+test("gives a download longer than a request", async () => {
+  jest.useFakeTimers();
+  const { api, store } = createClient();
+  store.latencyMs = 2 * REQUEST_TIMEOUT_MS;
+
+  const download = api.getScreenshot(`${DOWNLOAD_ORIGIN}/expired.png`);
+  await jest.advanceTimersByTimeAsync(store.latencyMs);
+
+  expect(await download).toBeNull();
 });

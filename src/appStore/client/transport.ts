@@ -7,8 +7,9 @@ import { signToken } from "./token";
 
 export const STORE_ORIGIN = "https://api.appstoreconnect.apple.com";
 export const REQUEST_TIMEOUT_MS = 30_000;
+/** A report file or a screenshot can have many megabytes. */
+const DOWNLOAD_TIMEOUT_MS = 180_000;
 const TOKEN_REUSE_MS = 4 * 60_000;
-const DEFAULT_RETRY_AFTER_SECONDS = 60;
 
 export type TransportServices = Pick<Services, "fetch" | "clock" | "base64">;
 
@@ -61,18 +62,16 @@ export function createTransport(
     url: string,
     init: RequestInit,
     readBody: BodyReader<Body>,
+    timeoutMs = REQUEST_TIMEOUT_MS,
   ): Promise<Body> {
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    const timer = setTimeout(() => controller.abort(), timeoutMs);
     try {
       const response = await fetchResource(url, {
         ...init,
         signal: controller.signal,
       });
-      if (response.status === 429) {
-        const retryAfter = Number(response.headers.get("Retry-After"));
-        limiter.suspend((retryAfter || DEFAULT_RETRY_AFTER_SECONDS) * 1000);
-      }
+      limiter.recordResponse(response);
       if (!response.ok) {
         throw await readResponseError(response);
       }
@@ -82,7 +81,7 @@ export function createTransport(
         throw error;
       }
       throw (error as Error).name === "AbortError"
-        ? new StoreError("timeout", `No response in ${REQUEST_TIMEOUT_MS} ms`)
+        ? new StoreError("timeout", `No response in ${timeoutMs} ms`)
         : new StoreError("network", "The request did not reach the store");
     } finally {
       clearTimeout(timer);
@@ -98,8 +97,10 @@ export function createTransport(
     if (!url.startsWith(`${STORE_ORIGIN}/`)) {
       throw new StoreError("invalidResponse", `url is outside ${STORE_ORIGIN}`);
     }
+    const schedule =
+      method === "GET" ? limiter.scheduleRead : limiter.scheduleWrite;
     const sendOnce = (): Promise<Body> =>
-      limiter.schedule(() => {
+      schedule(() => {
         const headers = {
           Authorization: `Bearer ${getToken()}`,
           Accept: accept,
@@ -136,11 +137,11 @@ export function createTransport(
         throw new StoreError("invalidResponse", "A download url is not HTTPS");
       }
       try {
-        return await send(url, {}, readBytes);
+        return await send(url, {}, readBytes, DOWNLOAD_TIMEOUT_MS);
       } catch (error) {
         // An expired URL gets 403, which says nothing about the key's role.
         throw isStoreError(error, "roleRequired")
-          ? new StoreError("serverError", "The download url has expired")
+          ? new StoreError("invalidResponse", "The download url has expired")
           : error;
       }
     },

@@ -90,6 +90,17 @@ test("reads the expanded crash report when the plain one has no daily data", asy
   expect(await readDays()).toMatchObject([{ crashes: 2 }]);
 });
 
+test("imports the instances that follow an unreadable one", async () => {
+  const { addInstance, refresh, readDays } = await createAnalyticsHarness();
+  addInstance("2027-01-31", {}, { getSegments: () => ["Unknown column"] });
+  for (let day = 10; day < 30; day += 1) {
+    addInstance(`2027-01-${day}`, { [`2026-12-${day}`]: 1 });
+  }
+
+  expect(await refresh("analytics")).toMatchObject({ kind: "failed" });
+  expect(await readDays()).toHaveLength(20);
+});
+
 test("does not download an instance twice", async () => {
   const { store, addInstance, refresh } = await createAnalyticsHarness();
   addInstance("2027-01-07", { "2027-01-05": 20 });
@@ -100,6 +111,20 @@ test("does not download an instance twice", async () => {
   expect(
     store.requests.filter(({ url }) => url.includes(".csv.gz")),
   ).toHaveLength(1);
+});
+
+test("does not download again an instance that later ones restate in full", async () => {
+  const { store, addInstance, refresh } = await createAnalyticsHarness();
+  addInstance("2027-01-07", { "2027-01-05": 20 });
+  addInstance("2027-01-08", { "2027-01-05": 21 });
+  await refresh("analytics");
+  store.requests.length = 0;
+
+  await refresh("analytics");
+
+  expect(store.requests.filter(({ url }) => url.includes(".csv.gz"))).toEqual(
+    [],
+  );
 });
 
 test("requests the history and ongoing reports for a new app, and waits for them", async () => {

@@ -20,12 +20,12 @@ import {
 
 type DayData = RecordData<"analyticsDay">;
 
-interface SourcedInstance extends AnalyticsInstance {
+interface KeyedInstance extends AnalyticsInstance {
   /**
-   * The key in `processingDates`, such as `downloads:ONGOING`. It includes the
-   * access type, because a snapshot can share its date with an ongoing instance.
+   * The key in `processingDates`, such as `downloads:ONGOING:2027-01-05`. It includes
+   * the access type, because a snapshot can share its date with an ongoing instance.
    */
-  source: string;
+  key: string;
 }
 
 const UNKNOWN_COUNTS = {
@@ -40,28 +40,28 @@ const UNKNOWN_COUNTS = {
 /** The latest instance of a report replaces the day's counts, in whatever order instances arrive. */
 function applyInstance(
   day: DayData,
-  instance: SourcedInstance,
+  instance: KeyedInstance,
   counts?: AnalyticsCounts,
 ): DayData {
-  const { kind, source, processingDate } = instance;
-  if ((day.processingDates[source] ?? "") >= processingDate) {
+  const { kind, key, processingDate } = instance;
+  if (day.processingDates[key]) {
     return day;
   }
   const isSuperseded = Object.entries(day.processingDates).some(
-    ([otherSource, otherDate]) =>
-      otherSource.startsWith(`${kind}:`) && otherDate >= processingDate,
+    ([otherKey, otherDate]) =>
+      otherKey.startsWith(`${kind}:`) && otherDate >= processingDate,
   );
   return {
     ...day,
     ...(isSuperseded ? {} : counts),
-    processingDates: { ...day.processingDates, [source]: processingDate },
+    processingDates: { ...day.processingDates, [key]: processingDate },
   };
 }
 
 async function putInstance(
   writer: RecordWriter,
   projectId: string,
-  instance: SourcedInstance,
+  instance: KeyedInstance,
   countsByDate: Map<string, AnalyticsCounts>,
 ): Promise<string[]> {
   const getRecordId = (date: string): string => `${projectId}:${date}`;
@@ -89,8 +89,8 @@ async function putInstance(
   return changedDays.map(day => day.id);
 }
 
-/** The records say which instances are in use, so no device downloads those again. */
-async function readImportedInstances(
+/** The records name every instance that covered them, so no device downloads those again. */
+async function readImportedKeys(
   handle: SqlHandle,
   projectId: string,
 ): Promise<Set<string>> {
@@ -98,11 +98,7 @@ async function readImportedInstances(
     .select({ processingDates: analyticsDays.processingDates })
     .from(analyticsDays)
     .where(eq(analyticsDays.projectId, projectId));
-  return new Set(
-    days.flatMap(day =>
-      Object.entries(day.processingDates).map(entry => entry.join()),
-    ),
-  );
+  return new Set(days.flatMap(day => Object.keys(day.processingDates)));
 }
 
 /** An ongoing request delivers new days; an app's first import also asks for the history. */
@@ -125,27 +121,24 @@ export async function importAnalytics(
   { api, database, onProgress }: ImportContext,
   link: ProjectLink,
 ): Promise<ImportOutcome> {
-  const instances: SourcedInstance[] = [];
+  const instances: KeyedInstance[] = [];
   for (const { id, accessType } of await listActiveRequests(api, link.appId)) {
     for (const instance of await api.listAnalyticsInstances(id)) {
-      instances.push({ ...instance, source: `${instance.kind}:${accessType}` });
+      const key = [instance.kind, accessType, instance.processingDate].join(
+        ":",
+      );
+      instances.push({ ...instance, key });
     }
   }
-  const importedInstances = await readImportedInstances(
-    database.reader,
-    link.projectId,
-  );
+  const importedKeys = await readImportedKeys(database.reader, link.projectId);
   const newInstances = instances
-    .filter(
-      ({ source, processingDate }) =>
-        !importedInstances.has([source, processingDate].join()),
-    )
+    .filter(({ key }) => !importedKeys.has(key))
     .sort((left, right) =>
       right.processingDate.localeCompare(left.processingDate),
     );
 
   const changedIds = new Set<string>();
-  async function importInstance(instance: SourcedInstance): Promise<void> {
+  async function importInstance(instance: KeyedInstance): Promise<void> {
     const countsByDate = await api.getAnalyticsCounts(instance);
     await writeIfStillLinked(database, link, async writer => {
       const ids = await putInstance(

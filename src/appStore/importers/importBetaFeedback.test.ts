@@ -73,3 +73,13 @@ test("does not store the tester's address", async () => {
   expect(rows).toHaveLength(1);
   expect(JSON.stringify(rows)).not.toContain(TESTER_EMAIL);
 });
+
+test("does not ask the store for the tester's address", async () => {
+  const { store, importFeedback } = await createBetaHarness();
+
+  await importFeedback();
+
+  expect(decodeURIComponent(store.requests.at(-1).url)).toContain(
+    "fields[betaFeedbackCrashSubmissions]=createdDate,comment,deviceModel,osVersion,build&",
+  );
+});

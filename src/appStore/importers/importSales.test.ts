@@ -48,8 +48,29 @@ test("stores a day without sales as zero, and an unpublished day not at all", as
   });
 });
 
+test("replaces a day without sales when its report arrives late", async () => {
+  const { store, clock, refresh, readReports } = await createSalesHarness();
+  await refresh("sales");
+  store.setSalesRows(LAST_DUE_DATE, [
+    { sku: "TIDELOG", productType: "1F", units: 10 },
+  ]);
+  clock.advance(2 * DAY_MS);
+
+  await refresh("sales");
+
+  expect(await readReports()).toContainEqual(
+    expect.objectContaining({
+      date: LAST_DUE_DATE,
+      rows: [expect.objectContaining({ units: 10 })],
+    }),
+  );
+});
+
 test("asks only for the missing day later, and reports it as not published", async () => {
   const { store, refresh, countRequests } = await createSalesHarness();
+  store.data.getSalesRows = () => [
+    { sku: "TIDELOG", productType: "1F", units: 1 },
+  ];
   await refresh("sales");
   store.requests.length = 0;
 

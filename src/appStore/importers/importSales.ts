@@ -1,6 +1,6 @@
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
-import { eq } from "drizzle-orm";
+import { and, eq, lte, or, sql } from "drizzle-orm";
 import { salesReports } from "../../database/schema/store";
 import { writeRecords } from "../../database/writeRecords";
 import { addDays } from "../../domain/calendarDates";
@@ -11,6 +11,8 @@ import type { ImportContext, ImportOutcome } from "./importContext";
 const FIRST_IMPORT_DAY_COUNT = 90;
 /** The store keeps daily reports for a year. */
 const RETENTION_DAY_COUNT = 360;
+/** The store can say "no sales" for a day whose report is late, so a recent zero is checked again. */
+const ZERO_RECHECK_DAY_COUNT = 7;
 
 // Report days are Pacific Time. Counted from midnight UTC of a date, and by
 // winter time, which is the later one, the day ends after 32 hours and its
@@ -51,18 +53,26 @@ export async function importSales(
   }
   const vendorHash = hashVendorNumber(vendorNumber);
   const now = database.clock.now();
-  const storedReports = await database.reader
+  const lastDueDate = getUtcDate(now, REPORT_DUE_HOURS);
+  const finalReports = await database.reader
     .select({ date: salesReports.date })
     .from(salesReports)
-    .where(eq(salesReports.vendorHash, vendorHash));
+    .where(
+      and(
+        eq(salesReports.vendorHash, vendorHash),
+        or(
+          sql`${salesReports.rows} <> '[]'`,
+          lte(salesReports.date, addDays(lastDueDate, -ZERO_RECHECK_DAY_COUNT)),
+        ),
+      ),
+    );
 
   let changeCount = 0;
   let isAwaitingStore = false;
   async function importDay(date: string): Promise<void> {
     const report = await api.getSalesReport(vendorNumber, date);
     // Before a report is due, the store can say "no sales" for a day that had some.
-    const isZero =
-      report.status === "noSales" && date <= getUtcDate(now, REPORT_DUE_HOURS);
+    const isZero = report.status === "noSales" && date <= lastDueDate;
     if (report.status !== "published" && !isZero) {
       isAwaitingStore ||= report.status !== "expired";
       return;
@@ -78,9 +88,9 @@ export async function importSales(
     changeCount += writtenCount;
   }
 
-  const storedDates = storedReports.map(report => report.date);
+  const finalDates = finalReports.map(report => report.date);
   await runConcurrently(
-    listMissingDates(storedDates, now),
+    listMissingDates(finalDates, now),
     importDay,
     onProgress,
   );

@@ -3,13 +3,18 @@ import { formatTsv } from "../../../dev/fakeStore/routes/http";
 import {
   createReportArbitrary,
   PROPERTY_OPTIONS,
-  returnsOrThrowsStoreError,
+  resolvesOrRejectsWithStoreError,
 } from "../../../test/reportProperties";
-import { parseAnalyticsInstance } from "./analytics";
+import { parseAnalyticsInstance, type AnalyticsReportKind } from "./analytics";
 
 const DATE = "2027-01-05";
 
-test("counts product page views as page views and as impressions", () => {
+async function parseCounts(kind: AnalyticsReportKind, texts: string[]) {
+  const files = texts.map(text => Buffer.from(text));
+  return (await parseAnalyticsInstance(kind, files)).get(DATE);
+}
+
+test("counts product page views as page views and as impressions", async () => {
   const text = formatTsv([
     ["Date", "Event", "Page Type", "Counts", "Unique Counts"],
     [DATE, "Impression", "No page", 100, 60],
@@ -18,14 +23,14 @@ test("counts product page views as page views and as impressions", () => {
     [DATE, "Tap", "Product page", 5, 5],
   ]);
 
-  expect(parseAnalyticsInstance("engagement", [text]).get(DATE)).toEqual({
+  expect(await parseCounts("engagement", [text])).toEqual({
     impressions: 110,
     uniqueImpressions: 67,
     pageViews: 10,
   });
 });
 
-test("counts first downloads and redownloads in any letter case, but not updates", () => {
+test("counts first downloads and redownloads in any letter case, but not updates", async () => {
   const text = formatTsv([
     ["Date", "Download Type", "Counts"],
     [DATE, "First-Time Download", 10],
@@ -33,16 +38,16 @@ test("counts first downloads and redownloads in any letter case, but not updates
     [DATE, "Auto-update", 50],
   ]);
 
-  expect(parseAnalyticsInstance("downloads", [text]).get(DATE)).toEqual({
+  expect(await parseCounts("downloads", [text])).toEqual({
     downloads: 13,
   });
 });
 
-test("gives the same total however the rows are split into segments", () => {
-  fc.assert(
-    fc.property(
+test("gives the same total however the rows are split into segments", async () => {
+  await fc.assert(
+    fc.asyncProperty(
       fc.array(fc.array(fc.nat(9999), { minLength: 1 }), { minLength: 1 }),
-      segments => {
+      async segments => {
         const texts = segments.map(counts =>
           formatTsv([
             ["Date", "Sessions"],
@@ -50,7 +55,7 @@ test("gives the same total however the rows are split into segments", () => {
           ]),
         );
         const sessions = segments.flat().reduce((sum, count) => sum + count);
-        expect(parseAnalyticsInstance("sessions", texts).get(DATE)).toEqual({
+        expect(await parseCounts("sessions", texts)).toEqual({
           sessions,
         });
       },
@@ -60,8 +65,8 @@ test("gives the same total however the rows are split into segments", () => {
 });
 
 test.each(["engagement", "downloads", "sessions", "crashes"] as const)(
-  "parses any cells of the %s report, or throws a StoreError",
-  kind => {
+  "parses any cells of the %s report, or rejects with a StoreError",
+  async kind => {
     const columns = [
       "Date",
       "Sessions",
@@ -72,9 +77,9 @@ test.each(["engagement", "downloads", "sessions", "crashes"] as const)(
       "Page Type",
       "Download Type",
     ];
-    fc.assert(
-      fc.property(createReportArbitrary(columns), text =>
-        returnsOrThrowsStoreError(() => parseAnalyticsInstance(kind, [text])),
+    await fc.assert(
+      fc.asyncProperty(createReportArbitrary(columns), text =>
+        resolvesOrRejectsWithStoreError(parseCounts(kind, [text])),
       ),
       PROPERTY_OPTIONS,
     );

@@ -1,5 +1,5 @@
-import type { AnalyticsDay } from "../../domain/records";
-import { parseCount, parseReportRows, validateCell } from "./reportFile";
+import type { AnalyticsCountName } from "../../domain/analytics";
+import { forEachReportRow, parseCount, validateCell } from "./reportFile";
 
 export type AnalyticsReportKind =
   | "engagement"
@@ -15,87 +15,70 @@ export const ANALYTICS_REPORT_NAMES: Record<AnalyticsReportKind, string[]> = {
   crashes: ["App Crashes", "App Crashes Expanded"],
 };
 
-type CountName = keyof Pick<
-  AnalyticsDay,
-  | "impressions"
-  | "uniqueImpressions"
-  | "pageViews"
-  | "downloads"
-  | "sessions"
-  | "crashes"
->;
+export type AnalyticsCounts = Partial<Record<AnalyticsCountName, number>>;
 
-export type AnalyticsCounts = Partial<Record<CountName, number>>;
-
-type DatedCounts = [date: string, counts: AnalyticsCounts];
+type RowListener = (date: string, counts: AnalyticsCounts) => void;
 
 function isOneOf(cell: string, lowerCaseValues: string[]): boolean {
   return lowerCaseValues.includes(cell.toLowerCase());
 }
 
-const ROW_PARSERS: Record<
+const SEGMENT_READERS: Record<
   AnalyticsReportKind,
-  (text: string) => DatedCounts[]
+  (file: Uint8Array, onRow: RowListener) => Promise<void>
 > = {
-  engagement: text =>
-    parseReportRows(text, [
-      "Date",
-      "Event",
-      "Page Type",
-      "Counts",
-      "Unique Counts",
-    ]).map(row => {
-      const isPageView =
-        isOneOf(row.Event, ["page view"]) &&
-        isOneOf(row["Page Type"], ["product page", "store sheet"]);
-      // Apple's dashboard counts a product page view as an impression too.
-      const isImpression = isPageView || isOneOf(row.Event, ["impression"]);
-      return [
-        row.Date,
-        {
+  engagement: (file, onRow) =>
+    forEachReportRow(
+      file,
+      ["Date", "Event", "Page Type", "Counts", "Unique Counts"],
+      row => {
+        const isPageView =
+          isOneOf(row.Event, ["page view"]) &&
+          isOneOf(row["Page Type"], ["product page", "store sheet"]);
+        // Apple's dashboard counts a product page view as an impression too.
+        const isImpression = isPageView || isOneOf(row.Event, ["impression"]);
+        onRow(row.Date, {
           impressions: isImpression ? parseCount(row.Counts) : 0,
           uniqueImpressions: isImpression
             ? parseCount(row["Unique Counts"])
             : 0,
           pageViews: isPageView ? parseCount(row.Counts) : 0,
-        },
-      ];
-    }),
-  downloads: text =>
-    parseReportRows(text, ["Date", "Download Type", "Counts"]).map(row => {
+        });
+      },
+    ),
+  downloads: (file, onRow) =>
+    forEachReportRow(file, ["Date", "Download Type", "Counts"], row => {
       const isDownload = isOneOf(row["Download Type"], [
         "first-time download",
         "redownload",
       ]);
-      return [row.Date, { downloads: isDownload ? parseCount(row.Counts) : 0 }];
+      onRow(row.Date, { downloads: isDownload ? parseCount(row.Counts) : 0 });
     }),
-  sessions: text =>
-    parseReportRows(text, ["Date", "Sessions"]).map(row => [
-      row.Date,
-      { sessions: parseCount(row.Sessions) },
-    ]),
-  crashes: text =>
-    parseReportRows(text, ["Date", "Crashes"]).map(row => [
-      row.Date,
-      { crashes: parseCount(row.Crashes) },
-    ]),
+  sessions: (file, onRow) =>
+    forEachReportRow(file, ["Date", "Sessions"], row =>
+      onRow(row.Date, { sessions: parseCount(row.Sessions) }),
+    ),
+  crashes: (file, onRow) =>
+    forEachReportRow(file, ["Date", "Crashes"], row =>
+      onRow(row.Date, { crashes: parseCount(row.Crashes) }),
+    ),
 };
 
 /** Sums all segments of one instance, by date. A date without rows is absent, not zero. */
-export function parseAnalyticsInstance(
+export async function parseAnalyticsInstance(
   kind: AnalyticsReportKind,
-  segmentTexts: string[],
-): Map<string, AnalyticsCounts> {
+  segmentFiles: Uint8Array[],
+): Promise<Map<string, AnalyticsCounts>> {
   const totalsByDate = new Map<string, AnalyticsCounts>();
-  for (const [date, counts] of segmentTexts.flatMap(ROW_PARSERS[kind])) {
+  const addRow: RowListener = (date, counts) => {
     const totals = totalsByDate.get(date) ?? {};
-    for (const [name, count] of Object.entries(counts) as [
-      CountName,
-      number,
-    ][]) {
-      totals[name] = (totals[name] ?? 0) + count;
+    for (const name of Object.keys(counts) as AnalyticsCountName[]) {
+      totals[name] = (totals[name] ?? 0) + counts[name]!;
     }
     totalsByDate.set(validateCell(date, /^\d{4}-\d{2}-\d{2}$/), totals);
+  };
+  for (const file of segmentFiles) {
+    await SEGMENT_READERS[kind](file, addRow);
   }
   return totalsByDate;
 }

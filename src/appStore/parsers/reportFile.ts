@@ -1,87 +1,90 @@
-import { Gunzip, strFromU8 } from "fflate";
-import Papa from "papaparse";
+import { DecodeUTF8, Gunzip } from "fflate";
 import { StoreError } from "../storeError";
 
-export const MAX_REPORT_BYTES = 32 * 1024 * 1024;
-/** Deflate expands about 1,000 times at most, so a chunk overshoots the limit by 8 MB at most. */
+/** Compressed, this is about a thousand rows: the work between two yields to the UI. */
 const CHUNK_BYTES = 8 * 1024;
+/** Bounds the memory that a file without line breaks can take. */
+export const MAX_LINE_LENGTH = 64 * 1024;
 
-function decompress(gzipBytes: Uint8Array): Uint8Array {
-  const chunks: Uint8Array[] = [];
-  let sizeBytes = 0;
-  const gunzip = new Gunzip(chunk => {
-    sizeBytes += chunk.length;
-    if (sizeBytes > MAX_REPORT_BYTES) {
-      throw new RangeError(`it expands past ${MAX_REPORT_BYTES} bytes`);
+/** Streams the file, because a popular app's history expands to hundreds of megabytes. */
+async function forEachLine(
+  bytes: Uint8Array,
+  onLine: (line: string) => void,
+): Promise<void> {
+  let partialLine = "";
+  const decoder = new DecodeUTF8(text => {
+    const lines = (partialLine + text).split("\n");
+    partialLine = lines.pop() ?? "";
+    if (partialLine.length > MAX_LINE_LENGTH) {
+      throw new RangeError(`a line exceeds ${MAX_LINE_LENGTH} characters`);
     }
-    chunks.push(chunk);
+    lines.forEach(onLine);
   });
-  for (let start = 0; start < gzipBytes.length; start += CHUNK_BYTES) {
-    const end = start + CHUNK_BYTES;
-    gunzip.push(gzipBytes.subarray(start, end), end >= gzipBytes.length);
-  }
+  // The HTTP stack has already decompressed a report that came with `Content-Encoding: gzip`.
+  const isGzip = bytes[0] === 0x1f && bytes[1] === 0x8b;
+  const input = isGzip ? new Gunzip(chunk => decoder.push(chunk)) : decoder;
 
-  const bytes = new Uint8Array(sizeBytes);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+    if (start > 0) {
+      await new Promise(resolve => setTimeout(resolve, 0));
+    }
+    const end = start + CHUNK_BYTES;
+    input.push(bytes.subarray(start, end), end >= bytes.length);
   }
-  return bytes;
+  onLine(partialLine);
 }
 
-/** The HTTP stack has already decompressed a report that came with `Content-Encoding: gzip`. */
-export function decodeReport(bytes: Uint8Array): string {
-  const isGzip = bytes[0] === 0x1f && bytes[1] === 0x8b;
+function findColumnIndexes(
+  header: string,
+  columns: readonly string[],
+): number[] {
+  const names = header.split("\t").map(name => name.trim());
+  return columns.map(column => {
+    if (!names.includes(column)) {
+      throw new RangeError(`it has no ${column} column`);
+    }
+    return names.indexOf(column);
+  });
+}
+
+/**
+ * Calls `onRow` with the trimmed cells of `columns`, which are found by name.
+ * Reports are unquoted TSV, so a quote is an ordinary character.
+ */
+export async function forEachReportRow<Column extends string>(
+  bytes: Uint8Array,
+  columns: readonly Column[],
+  onRow: (row: Record<Column, string>) => void,
+): Promise<void> {
+  let columnIndexes: number[] | undefined;
+  function readLine(line: string): void {
+    if (!columnIndexes) {
+      columnIndexes = findColumnIndexes(line, columns);
+    } else if (line.trim()) {
+      const cells = line.split("\t");
+      const row = {} as Record<Column, string>;
+      columnIndexes.forEach((cellIndex, index) => {
+        row[columns[index]!] = cells[cellIndex]?.trim() ?? "";
+      });
+      onRow(row);
+    }
+  }
+
   try {
-    return strFromU8(isGzip ? decompress(bytes) : bytes);
+    await forEachLine(bytes, readLine);
   } catch (error) {
     throw new StoreError(
       "invalidResponse",
-      `The report cannot be decompressed: ${(error as Error).message}`,
+      `The report cannot be read: ${(error as Error).message}`,
     );
   }
-}
-
-/** Returns the trimmed cells of `columns`, which are found by name. */
-export function parseReportRows<Column extends string>(
-  text: string,
-  columns: readonly Column[],
-): Record<Column, string>[] {
-  // Reports are unquoted: without `fastMode`, a title that starts with a quote swallows the rows after it.
-  const [header = [], ...rows] = Papa.parse<string[]>(text, {
-    delimiter: "\t",
-    newline: "\n",
-    fastMode: true,
-    skipEmptyLines: "greedy",
-  }).data;
-  const names = header.map(name => name.trim());
-  const indexedColumns = columns.map(column => {
-    const index = names.indexOf(column);
-    if (index < 0) {
-      throw new StoreError(
-        "invalidResponse",
-        `The report has no ${column} column`,
-      );
-    }
-    return { column, index };
-  });
-
-  return rows.map(cells => {
-    const row = {} as Record<Column, string>;
-    for (const { column, index } of indexedColumns) {
-      row[column] = cells[index]?.trim() ?? "";
-    }
-    return row;
-  });
 }
 
 /** Throws unless `cell` matches `pattern`: a total must never silently lack a row. */
 export function validateCell(cell: string, pattern: RegExp): string {
   if (!pattern.test(cell)) {
-    throw new StoreError(
-      "invalidResponse",
-      `Cell "${cell.slice(0, 40)}" does not match ${pattern}`,
+    throw new RangeError(
+      `cell "${cell.slice(0, 40)}" does not match ${pattern}`,
     );
   }
   return cell;

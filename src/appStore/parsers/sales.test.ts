@@ -5,7 +5,7 @@ import { formatSalesReport } from "../../../dev/fakeStore/routes/salesRoutes";
 import {
   createReportArbitrary,
   PROPERTY_OPTIONS,
-  returnsOrThrowsStoreError,
+  resolvesOrRejectsWithStoreError,
 } from "../../../test/reportProperties";
 import { parseSalesReport } from "./sales";
 
@@ -16,7 +16,9 @@ function parseRows(...rows: Partial<FakeSalesRow>[]) {
     units: 1,
     ...row,
   }));
-  return parseSalesReport(formatSalesReport("2027-01-05", fullRows));
+  return parseSalesReport(
+    Buffer.from(formatSalesReport("2027-01-05", fullRows)),
+  );
 }
 
 const rowsArbitrary = fc.array(
@@ -28,33 +30,37 @@ const rowsArbitrary = fc.array(
   }),
 );
 
-test("multiplies units by the proceeds per unit in exact decimals", () => {
-  expect(parseRows({ units: 3, proceeds: "0.10" })).toMatchObject([
+test("multiplies units by the proceeds per unit in exact decimals", async () => {
+  expect(await parseRows({ units: 3, proceeds: "0.10" })).toMatchObject([
     { units: 3, proceeds: "0.3" },
   ]);
 });
 
-test("gives a refund negative units and proceeds", () => {
-  expect(parseRows({ units: -2, proceeds: "2.10" })).toMatchObject([
+test("gives a refund negative units and proceeds", async () => {
+  expect(await parseRows({ units: -2, proceeds: "2.10" })).toMatchObject([
     { units: -2, proceeds: "-4.2" },
   ]);
 });
 
-test("marks a partial refund as approximate", () => {
-  expect(parseRows({ units: 0, proceeds: "5.98" })).toMatchObject([
+test("marks a partial refund as approximate", async () => {
+  expect(await parseRows({ units: 0, proceeds: "5.98" })).toMatchObject([
     { proceeds: "0", isApproximate: true },
   ]);
 });
 
-test("files an in-app purchase under its app's SKU", () => {
+test("files an in-app purchase under its app's SKU", async () => {
   expect(
-    parseRows({ sku: "tidelog.pro", parentSku: "TIDELOG", productType: "IAY" }),
+    await parseRows({
+      sku: "tidelog.pro",
+      parentSku: "TIDELOG",
+      productType: "IAY",
+    }),
   ).toMatchObject([{ sku: "TIDELOG" }]);
 });
 
-test("never adds two currencies", () => {
+test("never adds two currencies", async () => {
   expect(
-    parseRows(
+    await parseRows(
       { currency: "EUR", proceeds: "1" },
       { currency: "USD", proceeds: "2" },
     ),
@@ -69,22 +75,25 @@ test.each([
   ["NA", "NAM"],
   ["XK", "XKS"],
   ["ZZ", "ZZ"],
-])("turns country code %s into territory %s", (countryCode, territory) => {
-  expect(parseRows({ countryCode })).toMatchObject([{ territory }]);
+])(
+  "turns country code %s into territory %s",
+  async (countryCode, territory) => {
+    expect(await parseRows({ countryCode })).toMatchObject([{ territory }]);
+  },
+);
+
+test("refuses an amount that is not a decimal number", async () => {
+  await expect(parseRows({ proceeds: "1,99" })).rejects.toThrow('cell "1,99"');
 });
 
-test("refuses an amount that is not a decimal number", () => {
-  expect(() => parseRows({ proceeds: "1,99" })).toThrow('Cell "1,99"');
-});
-
-test("preserves the total proceeds of any report", () => {
-  fc.assert(
-    fc.property(rowsArbitrary, rows => {
+test("preserves the total proceeds of any report", async () => {
+  await fc.assert(
+    fc.asyncProperty(rowsArbitrary, async rows => {
       const expectedCents = rows.reduce(
         (sum, row) => sum + row.units * Math.round(Number(row.proceeds) * 100),
         0,
       );
-      const total = parseRows(...rows).reduce(
+      const total = (await parseRows(...rows)).reduce(
         (sum, row) => sum.plus(row.proceeds),
         new Big(0),
       );
@@ -94,16 +103,18 @@ test("preserves the total proceeds of any report", () => {
   );
 });
 
-test("gives the same rows in whatever order the report lists them", () => {
-  fc.assert(
-    fc.property(rowsArbitrary, rows => {
-      expect(parseRows(...[...rows].reverse())).toEqual(parseRows(...rows));
+test("gives the same rows in whatever order the report lists them", async () => {
+  await fc.assert(
+    fc.asyncProperty(rowsArbitrary, async rows => {
+      expect(await parseRows(...[...rows].reverse())).toEqual(
+        await parseRows(...rows),
+      );
     }),
     PROPERTY_OPTIONS,
   );
 });
 
-test("parses any cells, or throws a StoreError", () => {
+test("parses any cells, or rejects with a StoreError", async () => {
   const columns = [
     "Units",
     "Developer Proceeds",
@@ -113,9 +124,9 @@ test("parses any cells, or throws a StoreError", () => {
     "Product Type Identifier",
     "Currency of Proceeds",
   ];
-  fc.assert(
-    fc.property(createReportArbitrary(columns), text =>
-      returnsOrThrowsStoreError(() => parseSalesReport(text)),
+  await fc.assert(
+    fc.asyncProperty(createReportArbitrary(columns), text =>
+      resolvesOrRejectsWithStoreError(parseSalesReport(Buffer.from(text))),
     ),
     PROPERTY_OPTIONS,
   );

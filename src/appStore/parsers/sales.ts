@@ -2,7 +2,7 @@ import Big from "big.js";
 import { alpha2ToAlpha3 } from "i18n-iso-countries";
 import type { SalesRow } from "../../domain/records";
 import { truncateShortText } from "./fields";
-import { parseCount, parseReportRows, validateCell } from "./reportFile";
+import { forEachReportRow, parseCount, validateCell } from "./reportFile";
 
 const COLUMNS = [
   "SKU",
@@ -49,9 +49,10 @@ function toSalesRow(cells: Record<(typeof COLUMNS)[number], string>): SalesRow {
  * version, price), keeping refunds in rows of their own. The order is fixed,
  * so that every device makes the same record from a report.
  */
-export function parseSalesReport(text: string): SalesRow[] {
+export async function parseSalesReport(file: Uint8Array): Promise<SalesRow[]> {
   const rowsByKey = new Map<string, SalesRow>();
-  for (const row of parseReportRows(text, COLUMNS).map(toSalesRow)) {
+  await forEachReportRow(file, COLUMNS, cells => {
+    const row = toSalesRow(cells);
     const { sku, territory, productType, currency, isApproximate } = row;
     const key = [
       sku,
@@ -68,7 +69,7 @@ export function parseSalesReport(text: string): SalesRow[] {
     } else {
       rowsByKey.set(key, row);
     }
-  }
+  });
   return [...rowsByKey]
     .sort(([leftKey], [rightKey]) => (leftKey < rightKey ? -1 : 1))
     .map(([, row]) => row);
