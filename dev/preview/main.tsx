@@ -5,6 +5,7 @@ import { loadLargeData } from "../sampleData/loadLargeData";
 import { loadSampleData } from "../sampleData/loadSampleData";
 import { createPreviewServices } from "./createPreviewServices";
 import { addDatabaseFaults, type DatabaseFault } from "./databaseFault";
+import { applyFontScale } from "./fontScale";
 
 async function startPreview(): Promise<void> {
   const parameters = new URLSearchParams(location.search);
@@ -15,6 +16,7 @@ async function startPreview(): Promise<void> {
   if (parameters.get("seed") === "large") {
     await loadLargeData(services);
   }
+  applyFontScale(Number(parameters.get("fontScale") ?? 1));
   globalThis.databaseFault = (parameters.get("fault") ?? undefined) as
     | DatabaseFault
     | undefined;

@@ -36,3 +36,8 @@ body,
 textarea {
   field-sizing: content;
 }
+
+/* Icons keep their size when the text grows. */
+[style*="FontAwesome"] {
+  text-size-adjust: 100%;
+}

@@ -61,7 +61,11 @@ captureScreens("spreadsheet", async (page, capture) => {
   await pressButton(page, "Import");
   await pressButton(page, "Done");
   await pressButton(page, "Restore or import");
-  await chooseImportFile(page, "Bug list.csv", "Title,Status\nTimer drifts,Open\n");
+  await chooseImportFile(
+    page,
+    "Bug list.csv",
+    "Title,Status\nTimer drifts,Open\n",
+  );
   await capture("import-newer");
 });
 

@@ -1,7 +1,19 @@
 import {
-  getCard, importNewCrash, openSampleInbox, pressCardButton, releaseNextVersion, returnToTabs, STATION_CRASH, WIDGET_REVIEW,
+  getCard,
+  importNewCrash,
+  openSampleInbox,
+  pressCardButton,
+  releaseNextVersion,
+  returnToTabs,
+  STATION_CRASH,
+  WIDGET_REVIEW,
 } from "../support/feedback";
-import { fillField, openSampleProject, openTab, pressButton } from "../support/test";
+import {
+  fillField,
+  openSampleProject,
+  openTab,
+  pressButton,
+} from "../support/test";
 import { captureScreens } from "./captureScreens";
 
 captureScreens("inbox", async (page, capture) => {
@@ -51,7 +63,10 @@ captureScreens("closing the loop", async (page, capture) => {
   await capture("release-reviewers");
   await pressButton(page, "Tell them");
   await capture("reviewers-to-tell");
-  await page.getByRole("button", { name: "Tell them it’s fixed" }).first().click();
+  await page
+    .getByRole("button", { name: "Tell them it’s fixed" })
+    .first()
+    .click();
   await capture("reply-fixed");
   await pressButton(page, "Close");
   await returnToTabs(page);

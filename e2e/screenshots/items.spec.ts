@@ -1,5 +1,16 @@
-import { chooseOption, attachFiles, dragRow, getRow, openBugList } from "../support/items";
-import { createProject, fillField, openSampleProject, pressButton } from "../support/test";
+import {
+  chooseOption,
+  attachFiles,
+  dragRow,
+  getRow,
+  openBugList,
+} from "../support/items";
+import {
+  createProject,
+  fillField,
+  openSampleProject,
+  pressButton,
+} from "../support/test";
 import { captureScreens } from "./captureScreens";
 
 const RICH_BODY = `## What happens
@@ -47,10 +58,22 @@ captureScreens("item detail", async (page, capture) => {
   await getRow(page, "Widget shows").click();
   await capture("item-detail");
   await attachFiles(page, [
-    { name: "widget.png", mimeType: "image/png", buffer: await page.screenshot() },
-    { name: "console.log", mimeType: "text/plain", buffer: Buffer.alloc(48_000) },
+    {
+      name: "widget.png",
+      mimeType: "image/png",
+      buffer: await page.screenshot(),
+    },
+    {
+      name: "console.log",
+      mimeType: "text/plain",
+      buffer: Buffer.alloc(48_000),
+    },
   ]);
-  await fillField(page, "Add a comment", "Fixed by reloading the timeline at midnight, see the branch.");
+  await fillField(
+    page,
+    "Add a comment",
+    "Fixed by reloading the timeline at midnight, see the branch.",
+  );
   await page.getByRole("button", { name: "Send comment" }).hover();
   await capture("item-detail-attachments");
   await pressButton(page, /^widget\.png/);
@@ -87,7 +110,11 @@ captureScreens("item composer", async (page, capture) => {
   await capture("item-composer-empty");
   await pressButton(page, "Save");
   await capture("item-composer-invalid");
-  await fillField(page, "Title", "Widget is blank after midnight when Low Power Mode is on");
+  await fillField(
+    page,
+    "Title",
+    "Widget is blank after midnight when Low Power Mode is on",
+  );
   await fillField(page, "Description", "- [ ] Reproduce on a **device**");
   await chooseOption(page, "Severity", "Major");
   await capture("item-composer");

@@ -1,4 +1,9 @@
-import { createProject, openSampleProject, openTab, pressButton } from "../support/test";
+import {
+  createProject,
+  openSampleProject,
+  openTab,
+  pressButton,
+} from "../support/test";
 import { captureScreens } from "./captureScreens";
 
 captureScreens("first project", async (page, capture) => {
@@ -12,7 +17,10 @@ captureScreens("first project", async (page, capture) => {
   await capture("permission-denied");
   await pressButton(page, "Cancel");
   await pressButton(page, "Close");
-  await createProject(page, "A project with a name that is far too long for one line");
+  await createProject(
+    page,
+    "A project with a name that is far too long for one line",
+  );
   await capture("overview-new");
   await pressButton(page, /^Releases/);
   await capture("releases-empty");

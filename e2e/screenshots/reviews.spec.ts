@@ -1,4 +1,8 @@
-import { pressCardButton, STATION_CRASH, WIDGET_REVIEW } from "../support/feedback";
+import {
+  pressCardButton,
+  STATION_CRASH,
+  WIDGET_REVIEW,
+} from "../support/feedback";
 import { fillField, openSampleProject, pressButton } from "../support/test";
 import { captureScreens } from "./captureScreens";
 
@@ -15,7 +19,9 @@ captureScreens("reviews", async (page, capture) => {
   await pressCardButton(page, WIDGET_REVIEW, "Reply");
   await capture("reply");
   await fillField(page, "Your reply", "Sorry about that! A fix is on its way.");
-  await page.evaluate(() => globalThis.fakeStore.failWith("rejected", { method: "POST", count: 1 }));
+  await page.evaluate(() =>
+    globalThis.fakeStore.failWith("rejected", { method: "POST", count: 1 }),
+  );
   await pressButton(page, "Send");
   await capture("reply-failed");
   await pressButton(page, "Send");
@@ -36,7 +42,9 @@ captureScreens("beta feedback", async (page, capture) => {
   await pressButton(page, /^Beta feedback/);
   await pressButton(page, new RegExp(STATION_CRASH));
   await capture("beta-crash");
-  await page.getByRole("button", { name: "Show more" }).scrollIntoViewIfNeeded();
+  await page
+    .getByRole("button", { name: "Show more" })
+    .scrollIntoViewIfNeeded();
   await capture("beta-crash-reports");
   await pressButton(page, /^Full log/);
   await capture("crash-log");

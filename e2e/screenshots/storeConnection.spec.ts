@@ -1,9 +1,16 @@
 import { fillStoreForm, openStoreForm } from "../support/storeKey";
-import { fillField, openSampleProject, openTab, pressButton } from "../support/test";
+import {
+  fillField,
+  openSampleProject,
+  openTab,
+  pressButton,
+} from "../support/test";
 import { captureScreens } from "./captureScreens";
 
 captureScreens("store connection", async (page, capture) => {
-  await page.goto("/?storeFailure=role:analytics&storeFailure=timeout:performance");
+  await page.goto(
+    "/?storeFailure=role:analytics&storeFailure=timeout:performance",
+  );
   await openStoreForm(page);
   await capture("store-form");
   await pressButton(page, /^Where to find these/);

@@ -1,24 +1,41 @@
 import type { Page } from "@playwright/test";
 import { FakeServer } from "../../test/fakeServer/FakeServer";
-import { insertComment, insertItem, insertProject } from "../../test/insertRecords";
+import {
+  insertComment,
+  insertItem,
+  insertProject,
+} from "../../test/insertRecords";
 import { insertItems } from "../../test/sync/insertItems";
 import { TEST_EMAIL, TestDevice } from "../../test/sync/TestDevice";
 import { requestCode, signIn } from "../support/signIn";
-import { createProject, fillField, getVisibleText, openTab, pressButton } from "../support/test";
+import {
+  createProject,
+  fillField,
+  getVisibleText,
+  openTab,
+  pressButton,
+} from "../support/test";
 import { captureScreens } from "./captureScreens";
 
-const STEPS = "Open a station with no cached tides, then lock the phone and wait for midnight.";
+const STEPS =
+  "Open a station with no cached tides, then lock the phone and wait for midnight.";
 
 async function connectFakeServer(page: Page) {
   const server = new FakeServer();
   await page.route("**/api/**", async route => {
     const request = route.request();
-    const response = await server.fetch(server.url + request.url().split("/api")[1], {
-      method: request.method(),
-      headers: request.headers(),
-      body: request.postData(),
+    const response = await server.fetch(
+      server.url + request.url().split("/api")[1],
+      {
+        method: request.method(),
+        headers: request.headers(),
+        body: request.postData(),
+      },
+    );
+    await route.fulfill({
+      status: response.status,
+      body: await response.text(),
     });
-    await route.fulfill({ status: response.status, body: await response.text() });
   });
   await page.routeWebSocket("**/sync/live", () => undefined);
   return server;
@@ -29,19 +46,40 @@ async function createRecoveredEdits(server: FakeServer) {
   const deviceA = await TestDevice.launchSignedIn(server);
   const deviceB = await TestDevice.launchSignedIn(server);
   const projectId = await insertProject(deviceA.database);
-  const oldProjectId = await insertProject(deviceA.database, { name: "Loaf Timer" });
-  const itemId = await insertItem(deviceA.database, projectId, { title: "Widget is blank", body: STEPS });
-  const deletedId = await insertItem(deviceA.database, projectId, { title: "Moon phase icon is mirrored" });
+  const oldProjectId = await insertProject(deviceA.database, {
+    name: "Loaf Timer",
+  });
+  const itemId = await insertItem(deviceA.database, projectId, {
+    title: "Widget is blank",
+    body: STEPS,
+  });
+  const deletedId = await insertItem(deviceA.database, projectId, {
+    title: "Moon phase icon is mirrored",
+  });
   await deviceA.attachText(itemId, "log");
   await deviceA.engine.sync();
   await deviceB.engine.sync();
 
-  await deviceA.updateItem(itemId, { title: "Widget is blank after midnight", priority: "p1" });
-  await deviceA.updateItem(deletedId, { body: "Only in the southern hemisphere.", tags: ["ui"] });
-  await insertComment(deviceA.database, deletedId, "Same on iPad, in landscape too.");
-  await insertItem(deviceA.database, oldProjectId, { title: "Second proof timer stays silent" });
+  await deviceA.updateItem(itemId, {
+    title: "Widget is blank after midnight",
+    priority: "p1",
+  });
+  await deviceA.updateItem(deletedId, {
+    body: "Only in the southern hemisphere.",
+    tags: ["ui"],
+  });
+  await insertComment(
+    deviceA.database,
+    deletedId,
+    "Same on iPad, in landscape too.",
+  );
+  await insertItem(deviceA.database, oldProjectId, {
+    title: "Second proof timer stays silent",
+  });
   deviceB.clock.advance(60_000);
-  await deviceB.updateItem(itemId, { body: STEPS.replace("lock the phone", "turn on Low Power Mode") });
+  await deviceB.updateItem(itemId, {
+    body: STEPS.replace("lock the phone", "turn on Low Power Mode"),
+  });
   await deviceB.deleteRecord("item", deletedId);
   await deviceB.deleteRecord("project", oldProjectId);
   await deviceB.engine.sync();
@@ -121,14 +159,22 @@ captureScreens("sync outage", async (page, capture) => {
   server.refusal = undefined;
   await pressButton(page, "Sign in");
   await requestCode(page, "studio@example.com");
-  await fillField(page, "Code", await server.readSignInCode("studio@example.com"));
+  await fillField(
+    page,
+    "Code",
+    await server.readSignInCode("studio@example.com"),
+  );
   await capture("sign-in-other-account");
 });
 
 captureScreens("first sync", async (page, capture) => {
   const server = await connectFakeServer(page);
   const device = await TestDevice.launchSignedIn(server);
-  await insertItems(device.database, await insertProject(device.database), 1500);
+  await insertItems(
+    device.database,
+    await insertProject(device.database),
+    1500,
+  );
   await device.engine.sync();
   // The second page never arrives.
   await page.route(/since=/, () => undefined);

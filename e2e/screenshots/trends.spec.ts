@@ -1,6 +1,11 @@
 import type { Page } from "@playwright/test";
 import { importSampleApps } from "../support/importSampleApps";
-import { createProject, openSampleProject, openTab, pressButton } from "../support/test";
+import {
+  createProject,
+  openSampleProject,
+  openTab,
+  pressButton,
+} from "../support/test";
 import { captureScreens } from "./captureScreens";
 
 async function scrollToEnd(page: Page) {
@@ -15,7 +20,10 @@ captureScreens("trends", async (page, capture) => {
   await capture("overview-store");
   await pressButton(page, /^Sales/);
   await capture("trends-units");
-  await page.getByRole("slider", { name: /First downloads/ }).last().click();
+  await page
+    .getByRole("slider", { name: /First downloads/ })
+    .last()
+    .click();
   await capture("trends-selected-day");
   await openTab(page, "Calendar view");
   await capture("trends-calendar");
@@ -66,15 +74,26 @@ captureScreens("dashboards with missing data", async (page, capture) => {
   await page.goto("/?storeData=none&storeFailure=role:versions");
   await page.getByText("No projects yet").waitFor();
   await page.evaluate(() => {
-    const row = { sku: "TIDELOG", productType: "1F", proceeds: "2.10", currency: "USD" };
-    fakeStore.setSalesRows("2027-01-09", [{ ...row, units: 9 }, { ...row, units: 0 }]);
+    const row = {
+      sku: "TIDELOG",
+      productType: "1F",
+      proceeds: "2.10",
+      currency: "USD",
+    };
+    fakeStore.setSalesRows("2027-01-09", [
+      { ...row, units: 9 },
+      { ...row, units: 0 },
+    ]);
     fakeStore.setSalesRows("2027-01-07", [{ ...row, units: -2 }]);
     fakeStore.setSalesRows("2027-01-06", null);
     fakeStore.setSalesRows("2027-01-05", [{ ...row, units: 4 }]);
   });
   await importSampleApps(page);
   await pressButton(page, /Tide Log/);
-  await page.getByText(/^Updated/).filter({ visible: true }).waitFor();
+  await page
+    .getByText(/^Updated/)
+    .filter({ visible: true })
+    .waitFor();
   await scrollToEnd(page);
   await capture("overview-missing-data");
   for (const name of ["Analytics", "Performance", "Versions"]) {

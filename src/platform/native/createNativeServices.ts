@@ -20,6 +20,9 @@ export function createNativeServices(): Services {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const storage = createMMKV();
   const clock = { now: () => Date.now() };
+  const locale = {
+    getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
+  };
 
   return {
     openSqlConnections,
@@ -41,13 +44,11 @@ export function createNativeServices(): Services {
         ),
     },
     clock,
-    locale: {
-      getLanguageTags: () => getLocales().map(locale => locale.languageTag),
-    },
+    locale,
     base64: { encode: fromByteArray, decode: toByteArray },
     fetch,
     createWebSocket: url => new WebSocket(url),
-    system: createSystem({ files, storage, clock }),
+    system: createSystem({ files, storage, clock, locale }),
     views,
     build: {
       appVersion: version,

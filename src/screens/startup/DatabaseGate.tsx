@@ -9,6 +9,7 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "../../components/Screen";
 import { openDatabase, type Database } from "../../database/database";
 import { NewerDatabaseError } from "../../database/migrate";
+import { startSearchIndexer } from "../../database/search/startSearchIndexer";
 import { TEMPORARY_DIRECTORY } from "../../platform/files";
 import { useServices } from "../../state/contexts";
 import { DatabaseProvider } from "../../state/DatabaseProvider";
@@ -35,6 +36,8 @@ export function DatabaseGate({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     startDatabase();
   }, [startDatabase]);
+
+  useEffect(() => database && startSearchIndexer(database), [database]);
 
   if (database) {
     return <DatabaseProvider database={database}>{children}</DatabaseProvider>;
