@@ -31,6 +31,7 @@ GC_ALLOCATION_THRESHOLD = 50_000
 @asynccontextmanager
 async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     context: Context = app.state.context
+    await context.asset_storage.delete_abandoned_uploads()
     async with aclosing(context.database), context.change_listener.run(), schedule_cleanup(context):
         yield
 

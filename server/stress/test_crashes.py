@@ -4,13 +4,11 @@ import asyncio
 from collections import Counter
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
-from datetime import UTC, datetime
 from pathlib import Path
 
 import pytest
 from httpx import TransportError
 
-from fixfinch.assets.storage import AssetStorage
 from fixfinch.records.data.fields import MAX_ASSET_BYTES
 from stress.postgres_cluster import run_postgres_cluster
 from stress.server_process import ServerProcess, run_server_process, wait_until
@@ -99,7 +97,7 @@ async def test_server_killed_while_receiving_an_upload_leaves_no_file(
     assert list_files(server.asset_directory) == []
 
 
-async def test_server_killed_while_writing_an_upload_serves_no_partial_file(
+async def test_server_killed_while_writing_an_upload_leaves_no_file_after_restart(
     server: ServerProcess, device: Device
 ) -> None:
     async def has_staged_file() -> bool:
@@ -114,7 +112,6 @@ async def test_server_killed_while_writing_an_upload_serves_no_partial_file(
     await server.start()
 
     assert (await device.get_asset(asset_id)).status_code == 404
-    await AssetStorage(server.asset_directory).delete_staged_files(datetime.now(UTC))
     assert list_files(server.asset_directory) == []
 
 

@@ -27,6 +27,12 @@ async def test_uploaded_page_is_served_as_a_download(device: Device) -> None:
     assert headers["X-Content-Type-Options"] == "nosniff"
 
 
+async def test_asset_is_not_cacheable(device: Device) -> None:
+    response = await device.get_asset(await device.create_asset())
+
+    assert response.headers["Cache-Control"] == "no-store"
+
+
 async def test_asset_is_immutable(device: Device) -> None:
     asset_id = await device.create_asset(b"first")
 

@@ -77,6 +77,10 @@ async def test_page_is_compressed(device: Device) -> None:
     assert (await device.send_request("GET", "/sync")).headers["Content-Encoding"] == "gzip"
 
 
+async def test_page_is_not_cacheable(device: Device) -> None:
+    assert (await device.send_request("GET", "/sync")).headers["Cache-Control"] == "no-store"
+
+
 @pytest.mark.settings(sync_epoch=2)
 async def test_page_reports_the_configured_epoch(device: Device) -> None:
     assert (await device.pull_page())["epoch"] == 2

@@ -37,6 +37,12 @@ async def test_token_signed_with_another_secret_gets_401(device: Device) -> None
     assert await get_sync_status(device) == 401
 
 
+async def test_response_with_a_token_is_not_cacheable(server: Server) -> None:
+    response = await server.verify_code(await server.receive_code())
+
+    assert response.headers["Cache-Control"] == "no-store"
+
+
 async def test_session_expires_after_a_year(server: Server, device: Device) -> None:
     server.clock.advance(days=365)
 

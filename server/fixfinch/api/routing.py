@@ -56,7 +56,10 @@ class PublicRoute(APIRoute):
         handle_request = super().get_route_handler()
 
         async def handle_strict_request(request: Request) -> Response:
-            return await handle_request(StrictJsonRequest(request.scope, request.receive))
+            response = await handle_request(StrictJsonRequest(request.scope, request.receive))
+            # A phone's HTTP cache would keep records and tokens on disk after a sign-out.
+            response.headers["Cache-Control"] = "no-store"
+            return response
 
         return handle_strict_request
 

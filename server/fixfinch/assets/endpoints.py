@@ -49,5 +49,5 @@ async def get_asset(
         await find_asset_path(context, session.account_id, asset_id),
         media_type=MEDIA_TYPE,
         filename=str(asset_id),
-        headers={"X-Content-Type-Options": "nosniff", "Cache-Control": "no-store"},
+        headers={"X-Content-Type-Options": "nosniff"},
     )

@@ -13,7 +13,6 @@ from fixfinch.errors import NotFoundError, TooLargeError, UnauthorizedError
 from fixfinch.records.data.fields import MAX_ASSET_BYTES
 
 UNREFERENCED_RETENTION = timedelta(days=7)
-STAGED_FILE_RETENTION = timedelta(hours=1)
 
 
 async def store_asset(
@@ -48,10 +47,9 @@ async def find_asset_path(context: Context, account_id: UUID, asset_id: UUID) ->
 
 
 async def delete_unreferenced_assets(context: Context) -> None:
-    current_time = context.get_current_time()
-    await context.asset_storage.delete_staged_files(current_time - STAGED_FILE_RETENTION)
+    await context.asset_storage.delete_abandoned_uploads()
 
-    last_used_before = current_time - UNREFERENCED_RETENTION
+    last_used_before = context.get_current_time() - UNREFERENCED_RETENTION
     async with context.database.connect() as connection:
         account_ids = await find_accounts_with_expired_assets(connection, last_used_before)
     for account_id in account_ids:

@@ -1,11 +1,11 @@
 """Asset files. A file is written under `incoming/` and renamed once it is complete."""
 
 import asyncio
+import fcntl
 import os
 import shutil
 from collections.abc import AsyncIterator, Iterable
 from contextlib import asynccontextmanager, suppress
-from datetime import datetime
 from pathlib import Path
 from uuid import UUID, uuid4
 
@@ -16,12 +16,18 @@ from fastapi import UploadFile
 CHUNK_BYTES = 256 * 1024
 
 
-def flush_to_disk(path: Path) -> None:
+def flush_directory(path: Path) -> None:
     descriptor = os.open(path, os.O_RDONLY)
     try:
         os.fsync(descriptor)
     finally:
         os.close(descriptor)
+
+
+def delete_unlocked_file(path: Path) -> None:
+    with suppress(FileNotFoundError, BlockingIOError), path.open("r+b") as file:
+        fcntl.flock(file, fcntl.LOCK_EX | fcntl.LOCK_NB)
+        path.unlink()
 
 
 async def delete_file(path: Path) -> None:
@@ -47,10 +53,13 @@ class AssetStorage:
         staged_path = self._incoming_directory / str(uuid4())
         try:
             async with aiofiles.open(staged_path, "xb") as staged_file:
+                # The lock ends with the process, which marks the file as abandoned.
+                await asyncio.to_thread(fcntl.flock, staged_file, fcntl.LOCK_EX)
                 while chunk := await upload.read(CHUNK_BYTES):
                     await staged_file.write(chunk)
-            await asyncio.to_thread(flush_to_disk, staged_path)
-            yield staged_path
+                await staged_file.flush()
+                await asyncio.to_thread(os.fsync, staged_file)
+                yield staged_path
         finally:
             await delete_file(staged_path)
 
@@ -59,7 +68,7 @@ class AssetStorage:
         await aiofiles.os.makedirs(path.parent, mode=0o700, exist_ok=True)
         await aiofiles.os.replace(staged_path, path)
         for directory in (path.parent, self._directory):
-            await asyncio.to_thread(flush_to_disk, directory)
+            await asyncio.to_thread(flush_directory, directory)
 
     async def delete_files(self, account_id: UUID, asset_ids: Iterable[UUID]) -> None:
         for asset_id in asset_ids:
@@ -69,10 +78,7 @@ class AssetStorage:
         with suppress(FileNotFoundError):
             await asyncio.to_thread(shutil.rmtree, self._directory / str(account_id))
 
-    async def delete_staged_files(self, modified_before: datetime) -> None:
+    async def delete_abandoned_uploads(self) -> None:
         """Removes what a killed worker left under `incoming/`."""
         for file_name in await aiofiles.os.listdir(self._incoming_directory):
-            path = self._incoming_directory / file_name
-            with suppress(FileNotFoundError):
-                if await aiofiles.os.path.getmtime(path) < modified_before.timestamp():
-                    await aiofiles.os.remove(path)
+            await asyncio.to_thread(delete_unlocked_file, self._incoming_directory / file_name)

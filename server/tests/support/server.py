@@ -83,7 +83,8 @@ class Server:
 
 @asynccontextmanager
 async def serve_app(app: FastAPI) -> AsyncIterator[AsyncClient]:
-    uvicorn_server = uvicorn.Server(uvicorn.Config(app, log_config=None))
+    # At the default of 5 seconds, uvicorn can close an idle connection just as httpx reuses it.
+    uvicorn_server = uvicorn.Server(uvicorn.Config(app, log_config=None, timeout_keep_alive=60))
     # The socket queues connections until uvicorn accepts them.
     listener = socket.create_server(("127.0.0.1", 0))
     task = asyncio.create_task(uvicorn_server.serve([listener]))
