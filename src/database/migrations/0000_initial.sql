@@ -78,6 +78,7 @@ CREATE TABLE `reviews` (
 --> statement-breakpoint
 CREATE INDEX `reviews_unsynced` ON `reviews` (`sync_state`) WHERE "reviews"."sync_state" <> 'synced';--> statement-breakpoint
 CREATE INDEX `reviews_by_date` ON `reviews` (`project_id`,`created_date`,`id`);--> statement-breakpoint
+CREATE INDEX `reviews_by_territory` ON `reviews` (`project_id`,`territory`);--> statement-breakpoint
 CREATE INDEX `reviews_by_rating` ON `reviews` (`project_id`,`rating`,`response_state`);--> statement-breakpoint
 CREATE TABLE `sales_reports` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -152,6 +153,7 @@ CREATE TABLE `attachments` (
 --> statement-breakpoint
 CREATE INDEX `attachments_unsynced` ON `attachments` (`sync_state`) WHERE "attachments"."sync_state" <> 'synced';--> statement-breakpoint
 CREATE INDEX `attachments_by_item` ON `attachments` (`item_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `attachments_by_date` ON `attachments` (`created_at`);--> statement-breakpoint
 CREATE TABLE `comments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` text NOT NULL,
@@ -187,9 +189,10 @@ CREATE TABLE `items` (
 );
 --> statement-breakpoint
 CREATE INDEX `items_unsynced` ON `items` (`sync_state`) WHERE "items"."sync_state" <> 'synced';--> statement-breakpoint
-CREATE INDEX `items_by_status` ON `items` (`project_id`,`kind`,`status`,`priority`,`updated_at`,`id`,`severity`,`tags`,`platforms`);--> statement-breakpoint
-CREATE INDEX `items_staged` ON `items` (`project_id`,`status`) WHERE staged = 1;--> statement-breakpoint
-CREATE INDEX `items_by_release` ON `items` (`release_id`) WHERE release_id is not null;--> statement-breakpoint
+CREATE INDEX `items_by_status` ON `items` (`project_id`,`kind`,`status`,`priority`,`updated_at`,`id`,`severity`,`platforms`);--> statement-breakpoint
+CREATE INDEX `items_by_update` ON `items` (`project_id`,`updated_at`);--> statement-breakpoint
+CREATE INDEX `items_staged` ON `items` (`project_id`,`priority`,`created_at`) WHERE staged = 1;--> statement-breakpoint
+CREATE INDEX `items_by_release` ON `items` (`release_id`,`priority`,`created_at`) WHERE release_id is not null;--> statement-breakpoint
 CREATE TABLE `projects` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` text NOT NULL,

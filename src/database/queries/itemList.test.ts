@@ -103,6 +103,31 @@ it.each(['say "hi"', "50%_\\", "日本語 🐛"])(
   },
 );
 
+describe("with an item that has both tags of the filter", () => {
+  const filters = { ...EMPTY_FILTERS, tags: ["map", "ui"] };
+
+  async function createDatabase() {
+    const database = await openTestDatabase();
+    for (const tags of [["map"], ["ui"], ["map", "ui"]]) {
+      for (let index = 0; index < 5; index++) {
+        await insertItem(database, PROJECT_ID, { tags });
+      }
+    }
+    return database;
+  }
+
+  it("lists it once, across pages", async () => {
+    const rows = await readAllPages(await createDatabase(), { filters });
+    expect(rows).toHaveLength(15);
+  });
+
+  it("counts it once", async () => {
+    const { reader } = await createDatabase();
+    const counts = await countItemsByKind(reader, PROJECT_ID, filters);
+    expect(counts.bug.count).toBe(15);
+  });
+});
+
 it("ignores the severity filter for features", async () => {
   const database = await openTestDatabase();
   await insertItem(database, PROJECT_ID, { kind: "feature" });

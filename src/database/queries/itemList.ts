@@ -1,8 +1,8 @@
 // `items_by_status` stores each (status, priority) pair as a range in date order.
 // A page merges the ranges that the filters allow, so it reads about one page
 // of index entries under either sort, however many closed items there are.
-import { and, asc, desc, eq, inArray, or, sql, type SQL } from "drizzle-orm";
-import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
+// `item_tags` has the same ranges, with the same column names, for each tag.
+import { and, asc, desc, eq, or, sql, type SQL } from "drizzle-orm";
 import {
   getFiltersForKind,
   hasOnlyStatusFilter,
@@ -17,8 +17,9 @@ import {
   type ItemSummary,
 } from "../../domain/items";
 import type { PageRequest, SqlHandle } from "../database";
+import { tagCounts } from "../itemTotals";
 import { items } from "../schema/tracker";
-import { ITEM_SUMMARY_COLUMNS } from "./itemSummaries";
+import { readItemSummaries } from "./itemSummaries";
 
 export interface ItemListRequest {
   projectId: string;
@@ -37,44 +38,43 @@ const STATUS_COUNT_LIMIT = 999;
 /** Lower, because these filters test many index entries for each match. */
 const FILTERED_COUNT_LIMIT = 99;
 
+const UNION_ALL = sql` union all `;
+
 function getAllowedValues<Value>(filter: Value[], allValues: Value[]): Value[] {
   return filter.length > 0 ? filter : allValues;
 }
 
-/** `instr` rejects most rows before their JSON is parsed. */
-function containsAny(column: SQLiteColumn, values: string[]): SQL | undefined {
-  return or(
-    ...values.map(
-      value => sql`(instr(${column}, ${JSON.stringify(value)})
-        and ${value} in (select value from json_each(${column})))`,
-    ),
-  );
+/** Names a platform as it appears in the column's JSON. */
+function hasPlatform(platform: string): SQL {
+  return sql`instr(platforms, ${JSON.stringify(platform)})`;
 }
 
-/** Every condition except status and priority, which select the ranges. */
-function buildRowCondition(
+/**
+ * The `from` and `where` clauses for every filter except status and priority,
+ * which select the ranges. With a tag filter there is one source for each tag.
+ */
+function buildSources(
   projectId: string,
   kind: ItemKind,
   filters: ItemFilters,
-): SQL | undefined {
+): SQL[] {
   const { severity, tags, platforms } = getFiltersForKind(filters, kind);
-  return and(
-    eq(items.projectId, projectId),
-    eq(items.kind, kind),
-    severity.length > 0 ? inArray(items.severity, severity) : undefined,
-    containsAny(items.tags, tags),
-    containsAny(items.platforms, platforms),
+  const condition = and(
+    sql`project_id = ${projectId} and kind = ${kind}`,
+    severity.length > 0 ? sql`severity in ${severity}` : undefined,
+    or(...platforms.map(hasPlatform)),
   );
+  return tags.length > 0
+    ? tags.map(tag => sql`from item_tags where tag = ${tag} and ${condition}`)
+    : [sql`from items where ${condition}`];
 }
 
-export async function readItemPage(
-  handle: SqlHandle,
-  { projectId, kind, filters, sort }: ItemListRequest,
-  { after, limit }: PageRequest<ItemSummary>,
-): Promise<ItemSummary[]> {
+function buildRangeConditions(
+  { filters, sort }: ItemListRequest,
+  after: ItemSummary | undefined,
+): SQL[] {
   const isByPriority = sort === "priority";
-  const rowCondition = buildRowCondition(projectId, kind, filters);
-  const ranges = getAllowedValues(filters.priority, ITEM_PRIORITIES)
+  return getAllowedValues(filters.priority, ITEM_PRIORITIES)
     .filter(priority => !(isByPriority && after && priority < after.priority))
     .flatMap(priority => {
       const cursorCondition =
@@ -82,23 +82,34 @@ export async function readItemPage(
           ? sql`and (updated_at, id) < (${after.updatedAt}, ${after.id})`
           : undefined;
       return getAllowedValues(filters.status, ITEM_STATUSES).map(
-        status => sql`select priority, updated_at, id from ${items}
-          where ${rowCondition} and status = ${status}
-          and priority = ${priority} ${cursorCondition}`,
+        status =>
+          sql`status = ${status} and priority = ${priority} ${cursorCondition}`,
       );
     });
+}
+
+export function readItemPage(
+  handle: SqlHandle,
+  request: ItemListRequest,
+  { after, limit }: PageRequest<ItemSummary>,
+): Promise<ItemSummary[]> {
+  const { projectId, kind, filters, sort } = request;
   const order = [
-    ...(isByPriority ? [asc(sql`priority`)] : []),
+    ...(sort === "priority" ? [asc(sql`priority`)] : []),
     desc(sql`updated_at`),
     desc(sql`id`),
   ];
-  const page = sql`${sql.join(ranges, sql` union all `)}
-    order by ${sql.join(order, sql`, `)} limit ${limit}`;
-  return handle
-    .select(ITEM_SUMMARY_COLUMNS)
-    .from(items)
-    .where(sql`${items.id} in (select id from (${page}))`)
-    .orderBy(...order);
+  const rangeConditions = buildRangeConditions(request, after);
+  const pages = buildSources(projectId, kind, filters).map(source => {
+    const ranges = rangeConditions.map(
+      condition =>
+        sql`select priority, updated_at, id ${source} and ${condition}`,
+    );
+    return sql`select id from (${sql.join(ranges, UNION_ALL)}
+      order by ${sql.join(order, sql`, `)} limit ${limit})`;
+  });
+  const isOnPage = sql`id in (${sql.join(pages, UNION_ALL)})`;
+  return readItemSummaries(handle, isOnPage, order, limit);
 }
 
 /** Counts stop at a limit, so that their time does not grow with the project. */
@@ -110,18 +121,19 @@ export async function countItemsByKind(
   const limit = hasOnlyStatusFilter(filters)
     ? STATUS_COUNT_LIMIT
     : FILTERED_COUNT_LIMIT;
+  const statuses = getAllowedValues(filters.status, ITEM_STATUSES);
+  const priorities = getAllowedValues(filters.priority, ITEM_PRIORITIES);
+  // Only an item with two of the filter's tags can match twice.
+  const distinct = filters.tags.length > 1 ? sql`distinct` : undefined;
   const counts = {} as Record<ItemKind, BoundedCount>;
   for (const kind of ITEM_KINDS) {
-    const condition = and(
-      buildRowCondition(projectId, kind, filters),
-      inArray(items.status, getAllowedValues(filters.status, ITEM_STATUSES)),
-      inArray(
-        items.priority,
-        getAllowedValues(filters.priority, ITEM_PRIORITIES),
-      ),
+    const matches = buildSources(projectId, kind, filters).map(
+      source => sql`select id ${source}
+        and status in ${statuses} and priority in ${priorities}`,
     );
     const count = await handle.$count(
-      sql`(select 1 from ${items} where ${condition} limit ${limit + 1})`,
+      sql`(select ${distinct} id from (${sql.join(matches, UNION_ALL)})
+        limit ${limit + 1})`,
     );
     counts[kind] = {
       count: Math.min(count, limit),
@@ -149,9 +161,10 @@ export async function readTags(
   handle: SqlHandle,
   projectId: string,
 ): Promise<string[]> {
-  const rows = await handle.values<[string]>(sql`
-    select tag.value from ${items}, json_each(${items.tags}) as tag
-    where ${items.projectId} = ${projectId} and ${items.tags} <> '[]'
-    group by tag.value order by count(*) desc, tag.value`);
-  return rows.map(([tag]) => tag);
+  const rows = await handle
+    .select({ tag: tagCounts.tag })
+    .from(tagCounts)
+    .where(eq(tagCounts.projectId, projectId))
+    .orderBy(desc(tagCounts.itemCount), tagCounts.tag);
+  return rows.map(row => row.tag);
 }

@@ -1,15 +1,11 @@
-import { and, eq } from "drizzle-orm";
-import { ITEM_KINDS, type ItemKind } from "../../domain/items";
+import { eq, inArray, sql, type SQL } from "drizzle-orm";
+import { UNRESOLVED_STATUSES, type ItemKind } from "../../domain/items";
 import type { Project, Release } from "../../domain/records";
-import { IS_STAGED_ITEM, IS_UNRESOLVED_ITEM } from "../conditions";
 import type { SqlHandle } from "../database";
+import { itemCounts, sumItemCounts } from "../itemTotals";
 import { readRecord } from "../readRecords";
-import { items, projects } from "../schema/tracker";
-import {
-  countReleaseProgress,
-  readNextRelease,
-  type ReleaseProgress,
-} from "./releases";
+import { projects } from "../schema/tracker";
+import { readNextReleaseWithProgress, type ReleaseProgress } from "./releases";
 
 export interface ProjectSummary {
   project: Project;
@@ -22,37 +18,35 @@ export interface ProjectSummary {
 /** The record types that a summary is counted from. */
 export const SUMMARY_RECORD_TYPES = ["project", "item", "release"] as const;
 
+function isUnresolvedOfKind(kind: ItemKind): SQL {
+  return sql`${itemCounts.kind} = ${kind}
+    and ${inArray(itemCounts.status, UNRESOLVED_STATUSES)}`;
+}
+
+const COUNT_COLUMNS = {
+  unresolvedCounts: {
+    bug: sumItemCounts(isUnresolvedOfKind("bug")),
+    feature: sumItemCounts(isUnresolvedOfKind("feature")),
+    idea: sumItemCounts(isUnresolvedOfKind("idea")),
+  },
+  criticalBugCount: sumItemCounts(
+    sql`${itemCounts.isCritical} and ${isUnresolvedOfKind("bug")}`,
+  ),
+  stagedCount: sumItemCounts(
+    sql`${itemCounts.staged} and ${itemCounts.status} <> 'wontFix'`,
+  ),
+};
+
 async function summarizeProject(
   handle: SqlHandle,
   project: Project,
 ): Promise<ProjectSummary> {
-  const isInProject = eq(items.projectId, project.id);
-  const unresolvedCounts = { bug: 0, feature: 0, idea: 0 };
-  for (const kind of ITEM_KINDS) {
-    unresolvedCounts[kind] = await handle.$count(
-      items,
-      and(isInProject, eq(items.kind, kind), IS_UNRESOLVED_ITEM),
-    );
-  }
-  const nextRelease = await readNextRelease(handle, project.id);
-  return {
-    project,
-    unresolvedCounts,
-    criticalBugCount: await handle.$count(
-      items,
-      and(
-        isInProject,
-        eq(items.kind, "bug"),
-        IS_UNRESOLVED_ITEM,
-        eq(items.severity, "critical"),
-      ),
-    ),
-    stagedCount: await handle.$count(items, and(isInProject, IS_STAGED_ITEM)),
-    nextRelease: nextRelease && {
-      ...nextRelease,
-      ...(await countReleaseProgress(handle, nextRelease)),
-    },
-  };
+  const [counts] = await handle
+    .select(COUNT_COLUMNS)
+    .from(itemCounts)
+    .where(eq(itemCounts.projectId, project.id));
+  const nextRelease = await readNextReleaseWithProgress(handle, project.id);
+  return { project, ...counts!, nextRelease };
 }
 
 /** Every project, by name. */

@@ -1,8 +1,10 @@
-import { and, desc, eq, max, sql } from "drizzle-orm";
+import { and, desc, eq, sql } from "drizzle-orm";
+import { DEFAULT_FILTERS } from "../../domain/itemFilters";
 import type { Item, Project } from "../../domain/records";
 import { IS_UNRESOLVED_ITEM } from "../conditions";
 import type { SqlHandle } from "../database";
-import { attachments, items } from "../schema/tracker";
+import { items } from "../schema/tracker";
+import { readItemPage } from "./itemList";
 import { readProjects } from "./projectSummaries";
 
 export type RecentItem = Pick<
@@ -18,24 +20,26 @@ const RECENT_ITEM_COLUMNS = {
   priority: items.priority,
 };
 
+/** Enough to order the projects in use, and a bound on the work. */
+const RECENT_ATTACHMENT_COUNT = 100;
+
 /** Every project, starting with the one in which an item or an attachment was last written. */
 export async function readProjectsByLastUse(
   handle: SqlHandle,
 ): Promise<Project[]> {
-  const itemTimes = await handle
-    .select({ projectId: items.projectId, time: max(items.updatedAt) })
-    .from(items)
-    .groupBy(items.projectId);
-  const attachmentTimes = await handle
-    .select({ projectId: items.projectId, time: max(attachments.createdAt) })
-    .from(attachments)
-    .innerJoin(items, eq(items.id, attachments.itemId))
-    .groupBy(items.projectId);
+  const useTimes = await handle.values<[string, string | null]>(sql`
+    select id, (select max(updated_at) from items where project_id = projects.id)
+    from projects
+    union all
+    select project_id, max(recent.created_at) from (
+      select item_id, created_at from attachments
+      order by created_at desc limit ${RECENT_ATTACHMENT_COUNT}) as recent
+    cross join items on items.id = recent.item_id group by project_id`);
 
   function getLastUseTime(project: Project): number {
-    const times = [...itemTimes, ...attachmentTimes]
-      .filter(row => row.projectId === project.id)
-      .map(row => Date.parse(row.time!));
+    const times = useTimes.flatMap(([projectId, time]) =>
+      projectId === project.id && time ? Date.parse(time) : [],
+    );
     return Math.max(Date.parse(project.createdAt), ...times);
   }
   const projects = await readProjects(handle);
@@ -68,16 +72,9 @@ export function readUrgentBugs(
   projectId: string,
   limit: number,
 ): Promise<RecentItem[]> {
-  return handle
-    .select(RECENT_ITEM_COLUMNS)
-    .from(items)
-    .where(
-      and(
-        eq(items.projectId, projectId),
-        eq(items.kind, "bug"),
-        IS_UNRESOLVED_ITEM,
-      ),
-    )
-    .orderBy(items.priority, desc(items.updatedAt), desc(items.id))
-    .limit(limit);
+  return readItemPage(
+    handle,
+    { projectId, kind: "bug", filters: DEFAULT_FILTERS, sort: "priority" },
+    { after: undefined, limit },
+  );
 }

@@ -1,12 +1,13 @@
-import { and, asc, eq, isNull, ne, or, type SQL } from "drizzle-orm";
-import type { ItemSummary } from "../../domain/items";
+import { and, asc, eq, ne, notInArray, type SQL } from "drizzle-orm";
+import { UNRESOLVED_STATUSES, type ItemSummary } from "../../domain/items";
 import type { Release } from "../../domain/records";
 import { compareVersions, findNextRelease } from "../../domain/releases";
-import { IS_STAGED_ITEM, IS_UNRESOLVED_ITEM } from "../conditions";
+import { IS_STAGED_ITEM } from "../conditions";
 import type { SqlHandle } from "../database";
+import { itemCounts, sumItemCounts } from "../itemTotals";
 import { readRecord } from "../readRecords";
 import { items, releases } from "../schema/tracker";
-import { ITEM_SUMMARY_COLUMNS } from "./itemSummaries";
+import { readItemSummaries } from "./itemSummaries";
 
 export interface ReleaseProgress {
   itemCount: number;
@@ -58,11 +59,8 @@ function readItems(
   handle: SqlHandle,
   condition: SQL | undefined,
 ): Promise<ItemSummary[]> {
-  return handle
-    .select(ITEM_SUMMARY_COLUMNS)
-    .from(items)
-    .where(condition)
-    .orderBy(asc(items.priority), asc(items.createdAt), asc(items.id));
+  const order = [asc(items.priority), asc(items.createdAt), asc(items.id)];
+  return readItemSummaries(handle, condition, order);
 }
 
 export async function readReleaseItems(
@@ -81,35 +79,51 @@ export async function readReleaseItems(
   return { staged, assigned: assigned.filter(item => !stagedIds.has(item.id)) };
 }
 
-/** Counts the assigned items, and the staged ones if `release` is the project's next. */
-export async function countReleaseProgress(
+type ProgressGroup = ReleaseProgress & { releaseId: string; staged: boolean };
+
+function readProgressGroups(
   handle: SqlHandle,
-  release: Release,
-): Promise<ReleaseProgress> {
-  const isNext =
-    (await readNextRelease(handle, release.projectId))?.id === release.id;
-  const conditions = [
-    and(eq(items.releaseId, release.id), ne(items.status, "wontFix")),
-  ];
-  if (isNext) {
-    conditions.push(
-      and(
-        eq(items.projectId, release.projectId),
-        IS_STAGED_ITEM,
-        or(isNull(items.releaseId), ne(items.releaseId, release.id)),
-      ),
-    );
+  projectId: string,
+): Promise<ProgressGroup[]> {
+  const { releaseId, staged, status } = itemCounts;
+  return handle
+    .select({
+      releaseId,
+      staged,
+      itemCount: sumItemCounts(),
+      resolvedCount: sumItemCounts(notInArray(status, UNRESOLVED_STATUSES)),
+    })
+    .from(itemCounts)
+    .where(and(eq(itemCounts.projectId, projectId), ne(status, "wontFix")))
+    .groupBy(releaseId, staged);
+}
+
+/** Counts the assigned items, and the staged ones if the release is the project's next. */
+function sumProgress(
+  groups: ProgressGroup[],
+  releaseId: string,
+  isNext: boolean,
+): ReleaseProgress {
+  const progress = { itemCount: 0, resolvedCount: 0 };
+  for (const group of groups) {
+    if (group.releaseId === releaseId || (isNext && group.staged)) {
+      progress.itemCount += group.itemCount;
+      progress.resolvedCount += group.resolvedCount;
+    }
   }
-  // Counted apart, because SQLite would use neither partial index for an OR.
-  let [itemCount, unresolvedCount] = [0, 0];
-  for (const condition of conditions) {
-    itemCount += await handle.$count(items, condition);
-    unresolvedCount += await handle.$count(
-      items,
-      and(condition, IS_UNRESOLVED_ITEM),
-    );
+  return progress;
+}
+
+export async function readNextReleaseWithProgress(
+  handle: SqlHandle,
+  projectId: string,
+): Promise<(Release & ReleaseProgress) | null> {
+  const release = await readNextRelease(handle, projectId);
+  if (!release) {
+    return null;
   }
-  return { itemCount, resolvedCount: itemCount - unresolvedCount };
+  const groups = await readProgressGroups(handle, projectId);
+  return { ...release, ...sumProgress(groups, release.id, true) };
 }
 
 export async function readReleasesWithProgress(
@@ -117,12 +131,12 @@ export async function readReleasesWithProgress(
   projectId: string,
 ): Promise<(Release & ReleaseProgress)[]> {
   const projectReleases = await readReleases(handle, projectId);
-  return Promise.all(
-    projectReleases.map(async release => ({
-      ...release,
-      ...(await countReleaseProgress(handle, release)),
-    })),
-  );
+  const nextRelease = await readNextRelease(handle, projectId);
+  const groups = await readProgressGroups(handle, projectId);
+  return projectReleases.map(release => ({
+    ...release,
+    ...sumProgress(groups, release.id, release.id === nextRelease?.id),
+  }));
 }
 
 export interface ReleaseDetails extends ReleaseItems, ReleaseProgress {
@@ -135,13 +149,16 @@ export async function readReleaseDetails(
   releaseId: string,
 ): Promise<ReleaseDetails | null> {
   const release = await readRecord(handle, "release", releaseId);
-  return (
-    release && {
-      release,
-      isNext:
-        (await readNextRelease(handle, release.projectId))?.id === releaseId,
-      ...(await readReleaseItems(handle, release)),
-      ...(await countReleaseProgress(handle, release)),
-    }
-  );
+  if (!release) {
+    return null;
+  }
+  const nextRelease = await readNextRelease(handle, release.projectId);
+  const isNext = nextRelease?.id === releaseId;
+  const groups = await readProgressGroups(handle, release.projectId);
+  return {
+    release,
+    isNext,
+    ...(await readReleaseItems(handle, release)),
+    ...sumProgress(groups, releaseId, isNext),
+  };
 }

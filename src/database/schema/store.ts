@@ -37,6 +37,7 @@ export const reviews = sqliteTable(
   table => [
     createUnsyncedIndex("reviews", table),
     index("reviews_by_date").on(table.projectId, table.createdDate, table.id),
+    index("reviews_by_territory").on(table.projectId, table.territory),
     index("reviews_by_rating").on(
       table.projectId,
       table.rating,

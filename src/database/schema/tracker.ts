@@ -66,7 +66,7 @@ export const items = sqliteTable(
   table => [
     createUnsyncedIndex("items", table),
     // Serves both sorts (see queries/itemList.ts). The columns after `id` let
-    // filters, counts and tag suggestions run without reading the table.
+    // filters and counts run without reading the table.
     index("items_by_status").on(
       table.projectId,
       table.kind,
@@ -75,14 +75,15 @@ export const items = sqliteTable(
       table.updatedAt,
       table.id,
       table.severity,
-      table.tags,
       table.platforms,
     ),
+    index("items_by_update").on(table.projectId, table.updatedAt),
+    // These two are in the order of a release's lists.
     index("items_staged")
-      .on(table.projectId, table.status)
+      .on(table.projectId, table.priority, table.createdAt)
       .where(sql`staged = 1`),
     index("items_by_release")
-      .on(table.releaseId)
+      .on(table.releaseId, table.priority, table.createdAt)
       .where(sql`release_id is not null`),
   ],
 );
@@ -115,5 +116,6 @@ export const attachments = sqliteTable(
   table => [
     createUnsyncedIndex("attachments", table),
     index("attachments_by_item").on(table.itemId, table.createdAt),
+    index("attachments_by_date").on(table.createdAt),
   ],
 );
