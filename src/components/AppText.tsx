@@ -37,7 +37,7 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, includeFontPadding: false },
+  text: { flexShrink: 1, minWidth: 0, includeFontPadding: false },
   centered: { textAlign: "center" },
   growing: { flex: 1 },
 });

@@ -10,7 +10,7 @@ import { Column, Row } from "./Stack";
 export interface EmptyStateProps {
   icon: IconName;
   iconColor?: ColorName;
-  /** Icons on the two cards behind the main one. */
+  /** Icons on two cards behind the main one. */
   sideIcons?: [SideIcon, SideIcon];
   title: string;
   message: string;
@@ -39,15 +39,19 @@ export function EmptyState({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}>
       <Row>
-        <View style={[styles.tile, styles.leftTile]}>
-          {sideIcons && <Icon size={24} {...sideIcons[0]} />}
-        </View>
+        {sideIcons && (
+          <View style={[styles.tile, styles.leftTile]}>
+            <Icon size={24} {...sideIcons[0]} />
+          </View>
+        )}
         <View style={[styles.tile, styles.mainTile]}>
           <Icon name={icon} size={28} color={iconColor} />
         </View>
-        <View style={[styles.tile, styles.rightTile]}>
-          {sideIcons && <Icon size={24} {...sideIcons[1]} />}
-        </View>
+        {sideIcons && (
+          <View style={[styles.tile, styles.rightTile]}>
+            <Icon size={24} {...sideIcons[1]} />
+          </View>
+        )}
       </Row>
       <Column gap="sm" style={styles.texts}>
         <AppText role="heading" variant="title" isCentered>

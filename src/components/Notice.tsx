@@ -1,11 +1,14 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { useLayout } from "../hooks/useLayout";
 import { SPACING, TOUCH_TARGET, type ColorName } from "../theme/tokens";
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
-import { Column } from "./Stack";
+import { Column, Row } from "./Stack";
 import { Touchable } from "./Touchable";
+
+const MIN_TEXT_WIDTH = 150;
 
 export interface NoticeProps {
   icon: IconName;
@@ -23,28 +26,32 @@ export function Notice({
   message,
   action,
 }: NoticeProps): ReactNode {
+  const { fontScale } = useLayout();
+  // An action that would leave the text less room than this wraps under it.
+  const textWidth = { flexBasis: MIN_TEXT_WIDTH * fontScale };
   return (
     <Card style={styles.notice}>
       <Icon name={icon} color={color} />
-      <Column
-        grows
-        accessible
-        role={color === "danger" ? "alert" : undefined}
-        style={styles.texts}>
-        <AppText variant="labelMedium">{title}</AppText>
-        {message !== undefined && (
-          <AppText variant="label" color="textMuted">
-            {message}
-          </AppText>
+      <Row grows wraps style={styles.content}>
+        <Column
+          accessible
+          role={color === "danger" ? "alert" : undefined}
+          style={[styles.texts, textWidth]}>
+          <AppText variant="labelMedium">{title}</AppText>
+          {message !== undefined && (
+            <AppText variant="label" color="textMuted">
+              {message}
+            </AppText>
+          )}
+        </Column>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <AppText variant="labelMedium" color="accent" isCentered>
+              {action.label}
+            </AppText>
+          </Touchable>
         )}
-      </Column>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="labelMedium" color="accent" isCentered>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      </Row>
     </Card>
   );
 }
@@ -55,10 +62,11 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingVertical: SPACING.xs,
   },
-  texts: { paddingVertical: SPACING.sm },
+  content: { columnGap: SPACING.md },
+  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
   action: {
     minWidth: TOUCH_TARGET,
-    maxWidth: "40%",
+    maxWidth: "100%",
     minHeight: TOUCH_TARGET,
     justifyContent: "center",
   },

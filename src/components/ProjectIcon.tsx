@@ -44,12 +44,12 @@ export function ProjectIcon({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, tints }) => ({
   frame: {
     alignItems: "center",
     justifyContent: "center",
     overflow: "hidden",
-    backgroundColor: colors.surfaceInset,
+    backgroundColor: tints.textMuted,
   },
   image: {
     position: "absolute",

@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
-import { RADII } from "../theme/tokens";
+import { RADII, THEMES } from "../theme/tokens";
+import { ThemeContext, useTheme } from "../theme/useTheme";
 import { Notice } from "./Notice";
 
 const VISIBLE_MS = 3000;
@@ -32,14 +33,18 @@ function ToastMessage({ message, isError, action }: ToastOptions): ReactNode {
     action?.onPress();
   }
 
+  // The opposite theme sets the toast apart from the cards under it.
+  const theme = THEMES[useTheme().scheme === "dark" ? "light" : "dark"];
   return (
     <View style={styles.toast}>
-      <Notice
-        icon={isError ? "circle-exclamation" : "circle-check"}
-        color={isError ? "danger" : "accent"}
-        title={message}
-        action={action && { label: action.label, onPress: runAction }}
-      />
+      <ThemeContext value={theme}>
+        <Notice
+          icon={isError ? "circle-exclamation" : "circle-check"}
+          color={isError ? "danger" : "accent"}
+          title={message}
+          action={action && { label: action.label, onPress: runAction }}
+        />
+      </ThemeContext>
     </View>
   );
 }
