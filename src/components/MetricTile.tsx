@@ -1,12 +1,9 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
-import { useLayout } from "../hooks/useLayout";
 import { RADII, SPACING, type ColorName } from "../theme/tokens";
 import { createThemedStyles, useTheme } from "../theme/useTheme";
 import { AppText } from "./AppText";
 import { Column } from "./Stack";
-
-const MIN_TILE_WIDTH = 80;
 
 export function MetricTile({
   label,
@@ -19,14 +16,10 @@ export function MetricTile({
 }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { fontScale } = useLayout();
   return (
-    <View
-      accessible
-      aria-label={`${label}: ${value}`}
-      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}>
+    <View accessible aria-label={`${label}: ${value}`} style={styles.tile}>
       <View style={[styles.bar, { backgroundColor: colors[color] }]} />
-      <Column grows>
+      <Column style={styles.texts}>
         <AppText variant="caption" color="textMuted">
           {label}
         </AppText>
@@ -36,19 +29,21 @@ export function MetricTile({
   );
 }
 
-/** Lays tiles out side by side, and wraps them when the text is large. */
+/** Lays tiles out side by side, and wraps them when their text does not fit. */
 export function MetricTileRow({ children }: PropsWithChildren): ReactNode {
   return <View style={useStyles().row}>{children}</View>;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  texts: { flexShrink: 1, minWidth: 56 },
   tile: {
     flexGrow: 1,
+    maxWidth: "100%",
     flexDirection: "row",
-    gap: SPACING.sm,
+    gap: 6,
     paddingVertical: SPACING.sm,
-    paddingLeft: 10,
+    paddingLeft: SPACING.sm,
     paddingRight: SPACING.xs,
     borderRadius: RADII.tile,
     backgroundColor: colors.surfaceInset,

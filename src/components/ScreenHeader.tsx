@@ -44,7 +44,7 @@ export function ScreenHeader({
             role="heading"
             variant="heading"
             isCentered
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={1.4}>
             {title}
           </AppText>
@@ -56,7 +56,7 @@ export function ScreenHeader({
             variant="caption"
             color="textMuted"
             isCentered
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={1.4}>
             {subtitle}
           </AppText>

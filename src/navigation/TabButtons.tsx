@@ -101,7 +101,7 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
     backgroundColor: colors.card,
   },
   tab: { alignItems: "center", gap: 3, paddingVertical: SPACING.sm },
-  barTab: { flex: 1 },
+  barTab: { flexGrow: 1, flexShrink: 1, minWidth: "23%" },
   railTab: { width: 96, paddingVertical: SPACING.md },
   pill: {
     width: 56,
