@@ -1,9 +1,12 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import { Children, type PropsWithChildren, type ReactNode } from "react";
 import { View } from "react-native";
+import { useLayout } from "../hooks/useLayout";
 import { RADII, SPACING, type ColorName } from "../theme/tokens";
 import { createThemedStyles, useTheme } from "../theme/useTheme";
 import { AppText } from "./AppText";
 import { Column } from "./Stack";
+
+const MIN_HALF_WIDTH = 110;
 
 export function MetricTile({
   label,
@@ -31,7 +34,18 @@ export function MetricTile({
 
 /** Lays tiles out side by side, and wraps them when their text does not fit. */
 export function MetricTileRow({ children }: PropsWithChildren): ReactNode {
-  return <View style={useStyles().row}>{children}</View>;
+  const styles = useStyles();
+  const { fontScale } = useLayout();
+  const tiles = Children.toArray(children);
+  // Two tiles get equal widths, so that stacked pairs line up. Three need the widths of their text.
+  const halfStyle = { flexGrow: 1, flexBasis: MIN_HALF_WIDTH * fontScale };
+  return (
+    <View style={styles.row}>
+      {tiles.length === 2
+        ? Children.map(tiles, tile => <View style={halfStyle}>{tile}</View>)
+        : tiles}
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
