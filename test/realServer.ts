@@ -2,7 +2,7 @@
 import { execFile, spawn, type ChildProcess } from "node:child_process";
 import { randomBytes } from "node:crypto";
 import { once } from "node:events";
-import { mkdtemp, rm } from "node:fs/promises";
+import { cp, mkdtemp, rm } from "node:fs/promises";
 import { createServer, type AddressInfo } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -21,6 +21,8 @@ const BIN_DIRECTORY = join(SERVER_DIRECTORY, ".venv/bin");
 const POLL_INTERVAL_MS = 100;
 const POLL_TIMEOUT_MS = 60_000;
 
+const runCommand = promisify(execFile);
+
 type Environment = Record<string, string>;
 
 export interface RealServer {
@@ -34,6 +36,8 @@ export interface RealServer {
   ): Promise<{ token: string; accountId: string; epoch: number }>;
   /** Restarts on the same port and data. `overrides` last until the next restart. */
   restart(overrides?: Environment): Promise<void>;
+  /** Backs up, runs `operation`, and restores under a new epoch, as docs/hosting.md describes. */
+  restoreAfter(operation: () => Promise<void>): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -137,6 +141,7 @@ export async function startRealServer(
     MAIL_FROM: "fixfinch@example.com",
     ASSET_DIRECTORY: assetDirectory,
     AUTH_CODE_HOURLY_LIMIT_PER_IP: "100000",
+    SYNC_EPOCH: "1",
   };
   let uvicorn: ChildProcess | undefined;
 
@@ -149,6 +154,36 @@ export async function startRealServer(
   async function restart(overrides: Environment = {}): Promise<void> {
     await stopUvicorn();
     uvicorn = await startUvicorn(port, workerCount, { ...env, ...overrides });
+  }
+
+  async function restoreAfter(operation: () => Promise<void>): Promise<void> {
+    const backupDirectory = await mkdtemp(join(tmpdir(), "fixfinch-backup-"));
+    const dumpPath = join(backupDirectory, "fixfinch.dump");
+    const assetBackupPath = join(backupDirectory, "assets");
+    try {
+      await runCommand("pg_dump", [
+        "--format=custom",
+        `--file=${dumpPath}`,
+        databaseUrl,
+      ]);
+      await cp(assetDirectory, assetBackupPath, { recursive: true });
+      await operation();
+      await stopUvicorn();
+      await runCommand("pg_restore", [
+        "--clean",
+        "--if-exists",
+        "--no-owner",
+        "--single-transaction",
+        `--dbname=${databaseUrl}`,
+        dumpPath,
+      ]);
+      await rm(assetDirectory, { recursive: true });
+      await cp(assetBackupPath, assetDirectory, { recursive: true });
+    } finally {
+      await rm(backupDirectory, { recursive: true });
+    }
+    env.SYNC_EPOCH = String(Number(env.SYNC_EPOCH) + 1);
+    await restart();
   }
 
   async function stop(): Promise<void> {
@@ -172,15 +207,22 @@ export async function startRealServer(
   }
 
   try {
-    await promisify(execFile)(
-      join(BIN_DIRECTORY, "alembic"),
-      ["upgrade", "head"],
-      { cwd: SERVER_DIRECTORY, env },
-    );
+    await runCommand(join(BIN_DIRECTORY, "alembic"), ["upgrade", "head"], {
+      cwd: SERVER_DIRECTORY,
+      env,
+    });
     await restart();
   } catch (error) {
     await stop();
     throw error;
   }
-  return { baseUrl, databaseUrl, readSignInCode, signIn, restart, stop };
+  return {
+    baseUrl,
+    databaseUrl,
+    readSignInCode,
+    signIn,
+    restart,
+    restoreAfter,
+    stop,
+  };
 }

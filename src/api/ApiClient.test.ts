@@ -79,6 +79,22 @@ it("takes a captive portal's page for a network error", async () => {
   await expect(api.putRecords([])).rejects.toThrow(NetworkError);
 });
 
+it("does not take a 409 without a record for an accepted write", async () => {
+  const { server, api } = createClient();
+  server.refusal = { status: 409 };
+
+  await expect(
+    api.putRecord({
+      type: "item",
+      id: "id",
+      updatedAt: "2027-01-10T09:00:00.000Z",
+      deleted: true,
+      editTimes: {},
+      data: null,
+    }),
+  ).rejects.toMatchObject({ status: 409 });
+});
+
 it("reports the Retry-After of a 429", async () => {
   const { server, api } = createClient();
   server.refusal = { status: 429, headers: { "Retry-After": "120" } };

@@ -1,3 +1,4 @@
+import { strToU8 } from "fflate";
 import createClient, { type Client } from "openapi-fetch";
 import type { FileTransfer, TransferRequest } from "../platform/files";
 import { HttpError } from "./errors";
@@ -6,6 +7,7 @@ import { runWithTimeout } from "./runWithTimeout";
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 export const TRANSFER_INACTIVITY_TIMEOUT_MS = 30_000;
+const MIN_UPLOAD_BYTES_PER_MS = 10;
 
 type JsonContent<Message> = Message extends {
   content: { "application/json": infer Content };
@@ -34,6 +36,19 @@ function createHttpError({ status, headers }: Response): HttpError {
   return new HttpError(status, Number(headers.get("Retry-After")) || undefined);
 }
 
+export function countJsonBytes(value: object): number {
+  return strToU8(JSON.stringify(value)).length;
+}
+
+/** A batch is split after a timeout. A single record cannot be, so it gets time for its size. */
+function getWriteTimeoutMs(records: ApiRecord[]): number {
+  const indivisibleBytes = records.length === 1 ? countJsonBytes(records) : 0;
+  return Math.max(
+    REQUEST_TIMEOUT_MS,
+    indivisibleBytes / MIN_UPLOAD_BYTES_PER_MS,
+  );
+}
+
 /** The sync server's API. Each method rejects with an `HttpError` or a `NetworkError`. */
 export class ApiClient {
   private readonly headers: Record<string, string>;
@@ -46,8 +61,6 @@ export class ApiClient {
       baseUrl: serverUrl,
       fetch: options.fetch,
       headers: this.headers,
-      // Polls repeat one URL, which iOS could answer from its HTTP cache.
-      cache: "no-store",
     });
   }
 
@@ -82,20 +95,31 @@ export class ApiClient {
 
   /** Returns the server's copy when that copy wins. */
   async putRecord(record: ApiRecord): Promise<ApiRecord | undefined> {
-    const { error } = await this.send([204, 409], signal =>
-      this.client.PUT("/records/{type}/{id}", {
-        params: { path: { type: record.type, id: record.id } },
-        body: record,
-        signal,
-      }),
+    const { error, response } = await this.send(
+      [204, 409],
+      signal =>
+        this.client.PUT("/records/{type}/{id}", {
+          params: { path: { type: record.type, id: record.id } },
+          body: record,
+          signal,
+        }),
+      getWriteTimeoutMs([record]),
     );
-    return error && "currentRecord" in error ? error.currentRecord : undefined;
+    if (response.ok) {
+      return undefined;
+    }
+    if (typeof error === "object" && "currentRecord" in error) {
+      return error.currentRecord;
+    }
+    throw createHttpError(response);
   }
 
   /** Returns the server's copies of the records that lost. */
   async putRecords(records: ApiRecord[]): Promise<ApiRecord[]> {
-    const { rejectedRecords } = await this.fetchData(signal =>
-      this.client.POST("/records/batch", { body: { records }, signal }),
+    const { rejectedRecords } = await this.fetchData(
+      signal =>
+        this.client.POST("/records/batch", { body: { records }, signal }),
+      getWriteTimeoutMs(records),
     );
     return rejectedRecords;
   }
@@ -120,10 +144,11 @@ export class ApiClient {
   private async send<Result extends { response: Response }>(
     expectedStatuses: number[],
     request: (signal: AbortSignal) => Promise<Result>,
+    timeoutMs = REQUEST_TIMEOUT_MS,
   ): Promise<Result> {
     const result = await runWithTimeout(
       ({ signal }) => request(signal),
-      REQUEST_TIMEOUT_MS,
+      timeoutMs,
       this.options.signal,
     );
     if (!expectedStatuses.includes(result.response.status)) {
@@ -136,8 +161,9 @@ export class ApiClient {
     request: (
       signal: AbortSignal,
     ) => Promise<{ data?: Data; response: Response }>,
+    timeoutMs?: number,
   ): Promise<Data> {
-    const { data, response } = await this.send([200], request);
+    const { data, response } = await this.send([200], request, timeoutMs);
     if (!data) {
       throw createHttpError(response);
     }

@@ -7,7 +7,7 @@ import type {
   SqlConnection,
   Unsubscribe,
 } from "../platform/services";
-import { loadDeviceId } from "./deviceId";
+import { createDeviceId, loadDeviceId } from "./deviceId";
 import { migrateDatabase } from "./migrate";
 import { runInTransaction } from "./runInTransaction";
 
@@ -33,6 +33,8 @@ export interface Transaction {
 
 export interface Database {
   deviceId: string;
+  /** An entry in `editTimes` implies that id's earlier edits, so a device that erases them needs a new id. */
+  renewDeviceId(): Promise<void>;
   clock: Clock;
   /** Sees committed data. Inside a transaction use its own handle: this one can deadlock there. */
   reader: SqlHandle;
@@ -66,8 +68,11 @@ export async function openDatabase(
   const transactionHandle = createHandle(writer);
   const listeners = new Set<(commit: Commit) => void>();
 
-  return {
+  const database: Database = {
     deviceId: await loadDeviceId(services.files),
+    async renewDeviceId() {
+      database.deviceId = await createDeviceId(services.files);
+    },
     clock: services.clock,
     reader: createHandle(reader ?? queuedWriter),
 
@@ -89,4 +94,5 @@ export async function openDatabase(
       return () => listeners.delete(listener);
     },
   };
+  return database;
 }

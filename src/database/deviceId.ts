@@ -13,6 +13,10 @@ export async function loadDeviceId(files: FileSystem): Promise<string> {
       return storedId;
     }
   }
+  return createDeviceId(files);
+}
+
+export async function createDeviceId(files: FileSystem): Promise<string> {
   const deviceId = createUuid();
   await files.writeBytes(DEVICE_ID_PATH, strToU8(deviceId));
   return deviceId;

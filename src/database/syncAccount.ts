@@ -42,16 +42,6 @@ export async function linkAccount(
   await queueAllRecords(transaction);
 }
 
-export async function hasLiveRecords(handle: SqlHandle): Promise<boolean> {
-  for (const table of RECORD_TYPES.map(getRecordTable)) {
-    const rows = await handle.select({ id: table.id }).from(table).limit(1);
-    if (rows.length > 0) {
-      return true;
-    }
-  }
-  return false;
-}
-
 /** Removes every record without a tombstone, so that no other device is affected. */
 export async function eraseRecords(transaction: Transaction): Promise<void> {
   for (const type of RECORD_TYPES) {

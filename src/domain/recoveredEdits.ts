@@ -2,14 +2,14 @@ import isEqual from "fast-deep-equal";
 import type { ConflictCopy, RecordData } from "./records";
 
 /** The types whose losing edits the server keeps. */
-export type UserRecordType = ConflictCopy["losingRecord"]["type"];
+export type RecoverableType = ConflictCopy["losingRecord"]["type"];
 
 /** The types that can outlive their parent, when one device adds what another deletes. */
-export type OrphanType = Exclude<UserRecordType, "project">;
+export type OrphanType = Exclude<RecoverableType, "project">;
 
 type KeysOfUnion<Union> = Union extends unknown ? keyof Union : never;
 
-export type UserField = KeysOfUnion<RecordData<UserRecordType>>;
+export type UserField = KeysOfUnion<RecordData<RecoverableType>>;
 export type FieldValues = Partial<Record<UserField, unknown>>;
 
 /** The fields that a user can compare, in display order. */
@@ -40,14 +40,14 @@ const COMPARED_FIELDS = {
   comment: ["body", "itemId"],
   attachment: ["fileName", "itemId"],
 } as const satisfies {
-  [Type in UserRecordType]: readonly (keyof RecordData<Type>)[];
+  [Type in RecoverableType]: readonly (keyof RecordData<Type>)[];
 };
 
-export const USER_RECORD_TYPES = Object.keys(
+export const RECOVERABLE_TYPES = Object.keys(
   COMPARED_FIELDS,
-) as UserRecordType[];
+) as RecoverableType[];
 
-export type ComparedField = (typeof COMPARED_FIELDS)[UserRecordType][number];
+export type ComparedField = (typeof COMPARED_FIELDS)[RecoverableType][number];
 
 /** Fields that the app derives from a compared field, and that are restored with it. */
 const DERIVED_FIELDS: Partial<Record<ComparedField, UserField>> = {
@@ -83,7 +83,7 @@ export function pickRestoredValues(
 
 /** The text by which a user recognizes a record. */
 export function getRecordLabel(
-  type: UserRecordType,
+  type: RecoverableType,
   data: FieldValues,
 ): string {
   return String(data[COMPARED_FIELDS[type][0]]);

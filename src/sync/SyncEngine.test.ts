@@ -7,7 +7,9 @@ import {
   TestDevice,
 } from "../../test/sync/TestDevice";
 import { NetworkError } from "../api/errors";
+import { getRecordData } from "../database/readRecords";
 import { unlinkAccount } from "../database/syncAccount";
+import { writeRecords } from "../database/writeRecords";
 
 const OTHER_EMAIL = "other@example.com";
 
@@ -90,6 +92,15 @@ describe("after a 401", () => {
 describe("signing in to another account", () => {
   it("needs a decision when the device holds records", async () => {
     const { deviceA } = await createSyncedPair();
+
+    const signIn = await deviceA.verifyEmail(OTHER_EMAIL);
+
+    expect(await deviceA.engine.holdsOtherAccountData(signIn)).toBe(true);
+  });
+
+  it("needs a decision when the device holds only deletes", async () => {
+    const { deviceA, projectId } = await createSyncedPair();
+    await deviceA.deleteRecord("project", projectId);
 
     const signIn = await deviceA.verifyEmail(OTHER_EMAIL);
 
@@ -180,6 +191,25 @@ describe("signing out", () => {
 
     expect(storage.getAllKeys()).toEqual(["preferences"]);
     expect(await deviceA.hasAssetFile(assetId)).toBe(false);
+  });
+
+  it("keeps the device's earlier edit when an erased record is recreated from an old copy", async () => {
+    const { deviceA, itemId } = await createSyncedPair();
+    const data = getRecordData<"item">((await deviceA.readItem(itemId))!);
+    await deviceA.updateItem(itemId, { body: "Steps to reproduce" });
+    await syncDevices(deviceA);
+    await deviceA.engine.signOut("erase");
+    deviceA.clock.advance(60_000);
+
+    await writeRecords(deviceA.database, writer =>
+      writer.put("item", [{ id: itemId, data }]),
+    );
+    await deviceA.signIn();
+    await syncDevices(deviceA);
+
+    expect(await deviceA.listConflictCopies()).toMatchObject([
+      { losingRecord: { data: { body: "Steps to reproduce" } } },
+    ]);
   });
 
   it("stores no page that was in flight during an erase", async () => {

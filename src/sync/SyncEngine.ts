@@ -4,7 +4,6 @@ import { hasStatus } from "../api/errors";
 import type { Database, Transaction } from "../database/database";
 import {
   eraseRecords,
-  hasLiveRecords,
   linkAccount,
   readSyncAccount,
   resetSyncProgress,
@@ -113,13 +112,8 @@ export class SyncEngine {
 
   /** When true, the user must choose between merging and erasing before `signIn`. */
   async holdsOtherAccountData({ accountId }: VerifiedSignIn): Promise<boolean> {
-    const { reader } = this.database;
-    const account = await readSyncAccount(reader);
-    return (
-      account !== null &&
-      account.accountId !== accountId &&
-      (await hasLiveRecords(reader))
-    );
+    const account = await readSyncAccount(this.database.reader);
+    return account !== null && account.accountId !== accountId;
   }
 
   async signIn(
@@ -242,6 +236,7 @@ export class SyncEngine {
   }
 
   private async eraseLocalData(): Promise<void> {
+    await this.database.renewDeviceId();
     await this.database.runTransaction(async transaction => {
       await eraseRecords(transaction);
       await unlinkAccount(transaction);

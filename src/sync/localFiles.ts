@@ -8,7 +8,7 @@ import type { KeyValueStorage, Services } from "../platform/services";
 const DRAFT_KEY_PREFIX = "draft:";
 const UNUSED_SINCE_KEY = "sync:assetsUnusedSince";
 
-// An import stores its files before it writes their records, and a delete can be undone.
+// An import stores its files before it writes their records, and a conflict copy can arrive after a delete.
 export const UNUSED_ASSET_RETENTION_MS = 24 * 60 * 60 * 1000;
 
 type LocalStores = Pick<Services, "files" | "storage">;

@@ -6,6 +6,7 @@ import {
 import { createSyncedPair } from "../../test/sync/createSyncedPair";
 import { insertItems } from "../../test/sync/insertItems";
 import { syncDevices, type TestDevice } from "../../test/sync/TestDevice";
+import { REQUEST_TIMEOUT_MS } from "../api/ApiClient";
 import { tombstones } from "../database/schema/sync";
 import type { Envelope } from "../domain/records";
 
@@ -19,6 +20,8 @@ function recordBatches(device: TestDevice) {
   };
   return batches;
 }
+
+afterEach(() => jest.useRealTimers());
 
 it("clears the pending marker once the server has the edit", async () => {
   const { deviceA, itemId } = await createSyncedPair();
@@ -93,6 +96,23 @@ it("cuts a batch at 1 MB of UTF-8", async () => {
   await syncDevices(deviceA);
 
   expect(batches.map(batch => batch.length)).toEqual([3, 1]);
+});
+
+it("delivers a record that takes longer than the request timeout to send", async () => {
+  const { server, deviceA, itemId } = await createSyncedPair();
+  await deviceA.updateItem(itemId, { body: "潮".repeat(100_000) });
+  jest.useFakeTimers();
+  deviceA.interceptRequest = (request, send) => {
+    server.latencyMs = request.method === "GET" ? 0 : 2 * REQUEST_TIMEOUT_MS;
+    return send();
+  };
+
+  await Promise.all([
+    deviceA.engine.sync(),
+    jest.advanceTimersByTimeAsync(3 * REQUEST_TIMEOUT_MS),
+  ]);
+
+  expect((await deviceA.readItem(itemId))?.syncState).toBe("synced");
 });
 
 it("leaves a record pending that was edited while its push was in flight", async () => {

@@ -1,5 +1,8 @@
-import { strToU8 } from "fflate";
-import type { ApiClient, ApiRecord } from "../api/ApiClient";
+import {
+  countJsonBytes,
+  type ApiClient,
+  type ApiRecord,
+} from "../api/ApiClient";
 import { hasStatus } from "../api/errors";
 import type { Database } from "../database/database";
 import { readEnvelopes } from "../database/readRecords";
@@ -30,7 +33,7 @@ function cutBatches(records: Envelope[], maxBytes: number): Envelope[][] {
   const batches: Envelope[][] = [];
   let batchBytes = Infinity;
   for (const record of records) {
-    const recordBytes = strToU8(JSON.stringify(record)).length;
+    const recordBytes = countJsonBytes(record);
     if (batchBytes + recordBytes > maxBytes) {
       batches.push([]);
       batchBytes = 0;

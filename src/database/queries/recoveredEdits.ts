@@ -12,7 +12,7 @@ import {
   type ComparedField,
   type FieldValues,
   type OrphanType,
-  type UserRecordType,
+  type RecoverableType,
 } from "../../domain/recoveredEdits";
 import type { Database, SqlHandle } from "../database";
 import { readRecord } from "../readRecords";
@@ -124,7 +124,7 @@ export function restoreConflictCopy(
       throw new RecordNotFoundError("conflictCopy", copyId);
     }
     const { type, id, data } = conflict.copy.losingRecord;
-    type Data = RecordData<UserRecordType>;
+    type Data = RecordData<RecoverableType>;
     if (conflict.current) {
       await writer.update(
         type,

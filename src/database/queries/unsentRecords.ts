@@ -1,16 +1,16 @@
 import { and, eq } from "drizzle-orm";
 import {
   getRecordLabel,
-  USER_RECORD_TYPES,
+  RECOVERABLE_TYPES,
   type FieldValues,
-  type UserRecordType,
+  type RecoverableType,
 } from "../../domain/recoveredEdits";
 import type { SqlHandle } from "../database";
 import { getRecordTable } from "../recordTables";
 import { isUnsynced } from "../schema/recordColumns";
 
 export interface UnsentRecord {
-  type: UserRecordType;
+  type: RecoverableType;
   id: string;
   label: string;
 }
@@ -21,7 +21,7 @@ export async function listUnsentRecords(
   { isFailedOnly, limit }: { isFailedOnly: boolean; limit: number },
 ): Promise<UnsentRecord[]> {
   const records: UnsentRecord[] = [];
-  for (const type of USER_RECORD_TYPES) {
+  for (const type of RECOVERABLE_TYPES) {
     const table = getRecordTable(type);
     const rows = await handle
       .select()

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { RowGroup } from "../../components/Card";
 import { ListRow } from "../../components/ListRow";
 import { listUnsentRecords } from "../../database/queries/unsentRecords";
-import { USER_RECORD_TYPES } from "../../domain/recoveredEdits";
+import { RECOVERABLE_TYPES } from "../../domain/recoveredEdits";
 import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
 import { useFormatters } from "../../state/contexts";
 import { RECORD_ICONS, shortenLabel } from "./recordAppearance";
@@ -22,7 +22,7 @@ export function UnsentRecords({
   const { formatNumber } = useFormatters();
   const { data: records = [] } = useDatabaseQuery({
     key: ["unsentRecords", isFailedOnly],
-    dependsOn: USER_RECORD_TYPES,
+    dependsOn: RECOVERABLE_TYPES,
     read: handle =>
       listUnsentRecords(handle, { isFailedOnly, limit: NAMED_RECORD_COUNT }),
   });

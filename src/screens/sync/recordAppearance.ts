@@ -1,7 +1,7 @@
 import type { IconName } from "../../components/Icon";
-import type { UserRecordType } from "../../domain/recoveredEdits";
+import type { RecoverableType } from "../../domain/recoveredEdits";
 
-export const RECORD_ICONS: Record<UserRecordType, IconName> = {
+export const RECORD_ICONS: Record<RecoverableType, IconName> = {
   project: "layer-group",
   item: "list-check",
   release: "rocket",

@@ -8,7 +8,7 @@ import {
   getRecordLabel,
   isBlank,
   type ComparedField,
-  type UserRecordType,
+  type RecoverableType,
 } from "../../../domain/recoveredEdits";
 import { findTextDifference } from "../../../domain/textDifference";
 import { useRecord } from "../../../hooks/useDatabaseQuery";
@@ -25,7 +25,7 @@ function RecordName({
   type,
   id,
 }: {
-  type: UserRecordType;
+  type: RecoverableType;
   id: string;
 }): ReactNode {
   const { t } = useTranslation();
