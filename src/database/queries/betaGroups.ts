@@ -6,6 +6,7 @@ import { betaFeedback } from "../schema/store";
 import { items } from "../schema/tracker";
 import { triageEntries } from "../schema/triage";
 import {
+  BETA_REPORT_JSON,
   BETA_SOURCE_REF,
   followsCursor,
   LINKED_ITEM_COLUMNS,
@@ -35,7 +36,7 @@ export async function readBetaGroups(
   const query = handle
     .select({
       date: LATEST_DATE,
-      report: betaFeedback,
+      report: BETA_REPORT_JSON,
       reportCount: count(),
       deviceModels: DEVICE_MODELS,
       item: LINKED_ITEM_COLUMNS,

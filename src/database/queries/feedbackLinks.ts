@@ -1,4 +1,4 @@
-import { desc, eq } from "drizzle-orm";
+import { and, desc, eq, not } from "drizzle-orm";
 import {
   getTriageEntryId,
   type FeedbackKey,
@@ -66,10 +66,16 @@ export async function readLinkCandidates(
       result.type === "item" ? result.item : [],
     );
   }
-  return database.reader
-    .select(LINKED_ITEM_COLUMNS)
-    .from(items)
-    .where(eq(items.projectId, projectId))
-    .orderBy(desc(IS_UNRESOLVED_ITEM), desc(items.updatedAt))
-    .limit(RECENT_ITEM_COUNT);
+  // Read apart, so that `items_by_update` gives the order of each.
+  const candidates: LinkedItem[] = [];
+  for (const hasStatus of [IS_UNRESOLVED_ITEM, not(IS_UNRESOLVED_ITEM)]) {
+    const rows = await database.reader
+      .select(LINKED_ITEM_COLUMNS)
+      .from(items)
+      .where(and(eq(items.projectId, projectId), hasStatus))
+      .orderBy(desc(items.updatedAt))
+      .limit(RECENT_ITEM_COUNT - candidates.length);
+    candidates.push(...rows);
+  }
+  return candidates;
 }

@@ -1,12 +1,21 @@
 // The joins and conditions that the review, beta and Inbox queries share.
-import { and, eq, isNotNull, ne, sql, type SQL } from "drizzle-orm";
+import {
+  and,
+  eq,
+  getTableColumns,
+  isNotNull,
+  ne,
+  sql,
+  type SQL,
+} from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 import { CRASH_GROUP_PREFIX } from "../../domain/feedback";
 import type { FeedbackCursor } from "../../domain/feedbackEntry";
-import type { RecordType } from "../../domain/records";
+import type { BetaFeedback, RecordType, Review } from "../../domain/records";
 import { betaFeedback, reviews } from "../schema/store";
 import { items, releases } from "../schema/tracker";
 import { triageEntries } from "../schema/triage";
+import { selectAsJson } from "./selectAsJson";
 
 /** The types that decide the state of feedback, beside the feedback's own. */
 export const TRIAGE_RECORD_TYPES: RecordType[] = [
@@ -67,6 +76,12 @@ export function followsCursor(
 ): SQL | undefined {
   return cursor && sql`(${date}, ${id}) < (${cursor.date}, ${cursor.id})`;
 }
+
+export const REVIEW_JSON = selectAsJson<Review>(getTableColumns(reviews));
+
+export const BETA_REPORT_JSON = selectAsJson<BetaFeedback>(
+  getTableColumns(betaFeedback),
+);
 
 /** Selects a `LinkedItem`. */
 export const LINKED_ITEM_COLUMNS = {

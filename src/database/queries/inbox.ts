@@ -32,6 +32,7 @@ import {
   ON_BETA_TRIAGE,
   ON_LINKED_ITEM,
   ON_REVIEW_TRIAGE,
+  REVIEW_JSON,
   TRIAGE_RECORD_TYPES,
 } from "./feedbackSql";
 import {
@@ -110,7 +111,7 @@ async function readNewReviews(
 ): Promise<ReviewEntry[]> {
   const isNew = await buildNewReviewCondition(handle);
   const rows = await handle
-    .select({ review: reviews })
+    .select({ review: REVIEW_JSON })
     .from(reviews)
     .leftJoin(triageEntries, ON_REVIEW_TRIAGE)
     .leftJoin(items, ON_LINKED_ITEM)

@@ -13,6 +13,7 @@ import {
   LINKED_ITEM_COLUMNS,
   ON_LINKED_ITEM,
   ON_REVIEW_TRIAGE,
+  REVIEW_JSON,
 } from "./feedbackSql";
 
 /** An empty list lets every value pass. */
@@ -44,7 +45,7 @@ export async function readReviewPage(
   { after, limit }: PageRequest<FeedbackCursor>,
 ): Promise<ReviewEntry[]> {
   const rows = await handle
-    .select({ review: reviews, item: LINKED_ITEM_COLUMNS })
+    .select({ review: REVIEW_JSON, item: LINKED_ITEM_COLUMNS })
     .from(reviews)
     .leftJoin(triageEntries, ON_REVIEW_TRIAGE)
     .leftJoin(items, ON_LINKED_ITEM)

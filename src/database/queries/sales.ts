@@ -53,10 +53,12 @@ function toSalesAmount(sums: {
   millionths: number | null;
   isApproximate: boolean | null;
 }): SalesAmount {
+  const whole = sums.whole ?? 0;
   return {
-    amount: new Big(`${sums.millionths ?? 0}e-6`)
-      .plus(sums.whole ?? 0)
-      .toFixed(),
+    // Units have no fraction, and hundreds of `Big` sums would cost milliseconds.
+    amount: sums.millionths
+      ? new Big(`${sums.millionths}e-6`).plus(whole).toFixed()
+      : String(whole),
     isApproximate: sums.isApproximate ?? false,
   };
 }

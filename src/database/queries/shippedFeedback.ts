@@ -21,6 +21,7 @@ import {
   ON_LINKED_ITEM,
   ON_SHIPPED_RELEASE,
   ON_TRIAGED_REVIEW,
+  REVIEW_JSON,
 } from "./feedbackSql";
 
 /** A reply that is newer than the release counts as telling, wherever it was written. */
@@ -38,7 +39,11 @@ export async function readFixedReviews(
   where?: SQL,
 ): Promise<ReviewEntry[]> {
   const rows = await handle
-    .select({ review: reviews, item: LINKED_ITEM_COLUMNS, fix: FIX_COLUMNS })
+    .select({
+      review: REVIEW_JSON,
+      item: LINKED_ITEM_COLUMNS,
+      fix: FIX_COLUMNS,
+    })
     .from(triageEntries)
     .innerJoin(items, ON_LINKED_ITEM)
     .innerJoin(releases, ON_SHIPPED_RELEASE)

@@ -1,4 +1,4 @@
-import { desc, eq, inArray } from "drizzle-orm";
+import { desc, sql } from "drizzle-orm";
 import type { Item } from "../../domain/records";
 import type { SqlHandle } from "../database";
 import { items } from "../schema/tracker";
@@ -10,17 +10,18 @@ export function readRecentItems(
   handle: SqlHandle,
   projectId: string | undefined,
 ): Promise<Item[]> {
-  const order = [desc(items.updatedAt), desc(items.id)];
-  // Selecting only the ids lets SQLite scan an index instead of the table.
-  const recentIds = handle
-    .select({ id: items.id })
-    .from(items)
-    .where(projectId === undefined ? undefined : eq(items.projectId, projectId))
-    .orderBy(...order)
-    .limit(RECENT_ITEM_LIMIT);
+  const isInScope =
+    projectId === undefined ? sql`true` : sql`projects.id = ${projectId}`;
+  // The latest of each project, which `items_by_update` holds in order.
+  const candidateIds = sql`
+    select candidate.id from projects cross join items as candidate
+    where ${isInScope} and candidate.rowid in (
+      select rowid from items where project_id = projects.id
+      order by updated_at desc limit ${RECENT_ITEM_LIMIT})`;
   return handle
     .select()
     .from(items)
-    .where(inArray(items.id, recentIds))
-    .orderBy(...order);
+    .where(sql`${items.id} in (${candidateIds})`)
+    .orderBy(desc(items.updatedAt), desc(items.id))
+    .limit(RECENT_ITEM_LIMIT);
 }
