@@ -2,6 +2,7 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
+  type InfiniteData,
   type QueryKey,
   type UseQueryResult,
 } from "@tanstack/react-query";
@@ -10,7 +11,13 @@ import type { PageRequest, SqlHandle } from "../database/database";
 import { readRecord } from "../database/readRecords";
 import type { RecordType, StoredRecord } from "../domain/records";
 import { useDatabase } from "../state/contexts";
-import type { QueryDependency } from "../state/DatabaseProvider";
+import type { ApplyCommit, QueryDependency } from "../state/DatabaseProvider";
+import {
+  PAGE_SIZE,
+  updatePages,
+  type LoadedPage,
+  type RowUpdates,
+} from "./loadedPages";
 
 interface QueryOptions {
   /** Names the query, and holds every value that it uses. */
@@ -50,8 +57,6 @@ export function useRecord<Type extends RecordType>(
   });
 }
 
-const PAGE_SIZE = 50;
-
 export interface PagedQuery<Row> {
   data: Row[] | undefined;
   isError: boolean;
@@ -64,28 +69,38 @@ export function usePagedQuery<Row>({
   dependsOn,
   keepsPreviousData,
   readPage,
+  rowUpdates,
 }: QueryOptions & {
   readPage(handle: SqlHandle, page: PageRequest<Row>): Promise<Row[]>;
+  /** Lets a long list read only the rows that a commit changed, instead of every loaded page. */
+  rowUpdates?: RowUpdates<Row>;
 }): PagedQuery<Row> {
   const { reader } = useDatabase();
+  const applyCommit: ApplyCommit | undefined =
+    rowUpdates &&
+    (async (cachedData, commit) => {
+      const { pages, pageParams } = cachedData as InfiniteData<LoadedPage<Row>>;
+      const newPages = await updatePages(reader, pages, commit, rowUpdates);
+      return newPages && { pages: newPages, pageParams };
+    });
   const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } =
     useInfiniteQuery({
       queryKey: key,
-      queryFn: ({ pageParam }) =>
-        readPage(reader, pageParam as PageRequest<Row>),
+      async queryFn({ pageParam }): Promise<LoadedPage<Row>> {
+        const rows = await readPage(reader, pageParam as PageRequest<Row>);
+        return { rows, cursor: rows[PAGE_SIZE - 1] };
+      },
       initialPageParam: {
         after: undefined,
         limit: PAGE_SIZE,
       } as PageRequest<Row>,
-      getNextPageParam: (page: Row[]) =>
-        page.length === PAGE_SIZE
-          ? { after: page.at(-1), limit: PAGE_SIZE }
-          : undefined,
-      meta: { dependsOn },
+      getNextPageParam: ({ cursor }: LoadedPage<Row>) =>
+        cursor && { after: cursor, limit: PAGE_SIZE },
+      meta: { dependsOn, applyCommit },
       placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     });
   return {
-    data: useMemo(() => data?.pages.flat(), [data]),
+    data: useMemo(() => data?.pages.flatMap(page => page.rows), [data]),
     isError,
     refetch,
     loadNextPage() {

@@ -16,9 +16,12 @@ import { DatabaseContext } from "./contexts";
 /** Every record of a type, or one record. */
 export type QueryDependency = RecordType | { type: RecordType; id: string };
 
+/** Returns a query's data as it is after `commit`, or undefined when the query must run again. */
+export type ApplyCommit = (data: unknown, commit: Commit) => Promise<unknown>;
+
 declare module "@tanstack/react-query" {
   interface Register {
-    queryMeta: { dependsOn: QueryDependency[] };
+    queryMeta: { dependsOn: QueryDependency[]; applyCommit?: ApplyCommit };
   }
 }
 
@@ -28,6 +31,31 @@ function isAffected(query: Query, { changedIds }: Commit): boolean {
       ? changedIds.has(dependency)
       : changedIds.get(dependency.type)?.has(dependency.id),
   );
+}
+
+async function refreshQuery(
+  queryClient: QueryClient,
+  query: Query,
+  commit: Commit,
+): Promise<void> {
+  const { queryKey, meta, state } = query;
+  if (
+    meta?.applyCommit &&
+    state.status === "success" &&
+    state.fetchStatus === "idle"
+  ) {
+    const data = await meta
+      .applyCommit(state.data, commit)
+      .catch(() => undefined);
+    // After a fetch or another commit in the meantime, `data` would undo its result.
+    if (data !== undefined && query.state === state) {
+      queryClient.setQueryData(queryKey, data);
+      return;
+    }
+  }
+  // Invalidating alone would keep a first read that began before the commit.
+  await queryClient.cancelQueries({ queryKey, exact: true });
+  await queryClient.invalidateQueries({ queryKey, exact: true });
 }
 
 function createQueryClient(): QueryClient {
@@ -53,14 +81,12 @@ export function DatabaseProvider({
 
   useEffect(
     () =>
-      database.subscribe(async commit => {
-        const filters = {
-          predicate: (query: Query) => isAffected(query, commit),
-        };
-        // Invalidating alone would keep a first read that began before the commit.
-        await queryClient.cancelQueries(filters);
-        await queryClient.invalidateQueries(filters);
-      }),
+      database.subscribe(commit =>
+        queryClient
+          .getQueryCache()
+          .findAll({ predicate: query => isAffected(query, commit) })
+          .forEach(query => refreshQuery(queryClient, query, commit)),
+      ),
     [database, queryClient],
   );
 

@@ -16,6 +16,7 @@ import {
   type ItemKind,
   type ItemSummary,
 } from "../../domain/items";
+import { inList } from "../conditions";
 import type { PageRequest, SqlHandle } from "../database";
 import { tagCounts } from "../itemTotals";
 import { items } from "../schema/tracker";
@@ -66,7 +67,7 @@ function buildSources(
   );
   return tags.length > 0
     ? tags.map(tag => sql`from item_tags where tag = ${tag} and ${condition}`)
-    : [sql`from items where ${condition}`];
+    : [sql`from items as source where ${condition}`];
 }
 
 function buildRangeConditions(
@@ -112,6 +113,38 @@ export function readItemPage(
   return readItemSummaries(handle, isOnPage, order, limit);
 }
 
+/** One query for each source, which selects the ids that pass every filter. */
+function buildMatches(
+  projectId: string,
+  kind: ItemKind,
+  filters: ItemFilters,
+): SQL[] {
+  const statuses = getAllowedValues(filters.status, ITEM_STATUSES);
+  const priorities = getAllowedValues(filters.priority, ITEM_PRIORITIES);
+  return buildSources(projectId, kind, filters).map(
+    source => sql`select id ${source}
+      and status in ${statuses} and priority in ${priorities}`,
+  );
+}
+
+/** Those of `ids` that the list holds, in no order. */
+export function readListedItems(
+  handle: SqlHandle,
+  { projectId, kind, filters }: ItemListRequest,
+  ids: string[],
+): Promise<ItemSummary[]> {
+  // The whole key makes each test one index lookup.
+  const isListed = buildMatches(projectId, kind, filters).map(
+    match => sql`exists (${match} and (status, priority, updated_at, id) =
+      (items.status, items.priority, items.updated_at, items.id))`,
+  );
+  return readItemSummaries(
+    handle,
+    and(inList(items.id, ids), or(...isListed)),
+    [],
+  );
+}
+
 /** Counts stop at a limit, so that their time does not grow with the project. */
 export async function countItemsByKind(
   handle: SqlHandle,
@@ -121,16 +154,11 @@ export async function countItemsByKind(
   const limit = hasOnlyStatusFilter(filters)
     ? STATUS_COUNT_LIMIT
     : FILTERED_COUNT_LIMIT;
-  const statuses = getAllowedValues(filters.status, ITEM_STATUSES);
-  const priorities = getAllowedValues(filters.priority, ITEM_PRIORITIES);
   // Only an item with two of the filter's tags can match twice.
   const distinct = filters.tags.length > 1 ? sql`distinct` : undefined;
   const counts = {} as Record<ItemKind, BoundedCount>;
   for (const kind of ITEM_KINDS) {
-    const matches = buildSources(projectId, kind, filters).map(
-      source => sql`select id ${source}
-        and status in ${statuses} and priority in ${priorities}`,
-    );
+    const matches = buildMatches(projectId, kind, filters);
     const count = await handle.$count(
       sql`(select ${distinct} id from (${sql.join(matches, UNION_ALL)})
         limit ${limit + 1})`,
