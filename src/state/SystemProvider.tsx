@@ -11,7 +11,7 @@ import { publishChanges } from "../system/publishChanges";
 import { useDatabase, useFormatters, useServices } from "./contexts";
 import { useStoreController } from "./StoreProvider";
 
-/** Feeds widgets, voice commands and system search while the app runs. */
+/** Publishes the snapshot and the system search index while the app runs. */
 export function SystemProvider({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
   const database = useDatabase();
@@ -32,7 +32,7 @@ export function SystemProvider({ children }: PropsWithChildren): ReactNode {
     const appStateSubscription = AppState.addEventListener("change", state =>
       state === "active" ? publisher.refreshSnapshot() : publisher.flush(),
     );
-    // A refresh that finds nothing new commits nothing, but makes the figures younger.
+    // A refresh that finds nothing new commits nothing, but changes the figures' age.
     const unsubscribeFromStore = storeState.subscribe(
       (state, previousState) => {
         if (state.refreshStatuses !== previousState.refreshStatuses) {
@@ -45,7 +45,7 @@ export function SystemProvider({ children }: PropsWithChildren): ReactNode {
       unsubscribeFromStore();
       publisher.stop();
     };
-  }, [database, services, storeState, i18n, i18n.language]);
+  }, [database, services, storeState, i18n]);
 
   return children;
 }

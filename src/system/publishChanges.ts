@@ -15,12 +15,12 @@ const PUBLISH_DELAY_MS = 2000;
 export interface ChangePublisher {
   /** Publishes waiting changes at once. Call it before the app is suspended. */
   flush(): void;
-  /** Words the snapshot again, for a new day, time zone or store refresh. */
+  /** Rebuilds the snapshot, for a new day, time zone or store refresh. */
   refreshSnapshot(): void;
   stop(): void;
 }
 
-/** Keeps the snapshot and the search index in step with the database, including when it is erased. */
+/** Updates the snapshot and the search index after each commit, including one that erases the database. */
 export function publishChanges(
   database: Database,
   { system, storage }: Pick<Services, "system" | "storage">,

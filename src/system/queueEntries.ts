@@ -66,7 +66,8 @@ export async function readQueueEntries(
   files: FileSystem,
 ): Promise<QueueEntry[]> {
   const entryIds = (await files.listFiles(QUEUE_DIRECTORY))
-    .map(name => name.replace(ENTRY_EXTENSION, ""))
+    .filter(name => name.endsWith(ENTRY_EXTENSION))
+    .map(name => name.slice(0, -ENTRY_EXTENSION.length))
     .filter(isUuid);
   const results = await Promise.allSettled(
     entryIds.map(id => readQueueEntry(files, id)),

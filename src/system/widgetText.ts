@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import type { Formatters } from "../i18n/formatters";
 
-/** What the snapshot's texts are worded with. */
+/** The inputs for formatting the snapshot's texts. */
 export interface TextContext {
   t: TFunction;
   formatters: Formatters;

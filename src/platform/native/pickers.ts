@@ -21,7 +21,7 @@ import { fromFileUri } from "./resolvePath";
 const UNKNOWN_MIME_TYPE = "application/octet-stream";
 
 /** Moves a picker's copy to a generated path, because `fileName` is the user's text. */
-async function adoptFile(
+async function moveToTemporaryDirectory(
   uri: string,
   fileName: string,
   mimeType: string,
@@ -33,7 +33,7 @@ async function adoptFile(
   return { path, fileName, mimeType, sizeBytes: size };
 }
 
-async function adoptDocument(
+async function copyDocument(
   pickedDocument: DocumentPickerResponse,
 ): Promise<PickedFile> {
   const { uri, name, type } = pickedDocument;
@@ -48,7 +48,11 @@ async function adoptDocument(
       ? new PermissionDeniedError("files")
       : new Error(`Copying the picked file failed: ${copy.copyError}`);
   }
-  return adoptFile(copy.localUri, name ?? copyName, type ?? UNKNOWN_MIME_TYPE);
+  return moveToTemporaryDirectory(
+    copy.localUri,
+    name ?? copyName,
+    type ?? UNKNOWN_MIME_TYPE,
+  );
 }
 
 export const pickers: Pickers = {
@@ -76,7 +80,11 @@ export const pickers: Pickers = {
           throw new Error("The photo picker returned no file");
         }
         // The library's own `type` is the invalid "image/jpg" on iOS.
-        return adoptFile(uri, fileName, mime.getType(uri) ?? UNKNOWN_MIME_TYPE);
+        return moveToTemporaryDirectory(
+          uri,
+          fileName,
+          mime.getType(uri) ?? UNKNOWN_MIME_TYPE,
+        );
       }),
     );
   },
@@ -84,7 +92,7 @@ export const pickers: Pickers = {
   async pickFiles({ allowsMultiple }) {
     try {
       const documents = await pick({ allowMultiSelection: allowsMultiple });
-      return await Promise.all(documents.map(adoptDocument));
+      return await Promise.all(documents.map(copyDocument));
     } catch (error) {
       if (
         isErrorWithCode(error) &&

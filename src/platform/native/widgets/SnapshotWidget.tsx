@@ -95,7 +95,7 @@ export function SnapshotWidget({
     size,
     content.rows.length,
   );
-  const spokenParts = [
+  const accessibilityLabelParts = [
     projectName,
     content.title,
     headline.value,
@@ -106,7 +106,7 @@ export function SnapshotWidget({
     <FlexWidget
       clickAction="OPEN_URI"
       clickActionData={{ uri: content.url }}
-      accessibilityLabel={spokenParts.filter(Boolean).join(", ")}
+      accessibilityLabel={accessibilityLabelParts.filter(Boolean).join(", ")}
       style={{
         ...getFrameStyle(colors),
         flexDirection: direction,
