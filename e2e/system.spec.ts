@@ -160,3 +160,14 @@ test("a link does not discard a share that is being edited", async ({
     "Chart overlaps the legend",
   );
 });
+
+test("a sheet that was left open does not cover a share", async ({ page }) => {
+  await page.goto("/");
+  await createProject(page, "Tide Log");
+  await pressButton(page, "More");
+  await getVisibleText(page, "Delete project").waitFor();
+
+  await page.evaluate(() => fakeSystem.shareImages(1));
+
+  await expect(page.getByRole("textbox", { name: "Title" })).toBeVisible();
+});

@@ -1,6 +1,8 @@
 // Sheets draw in a layer above the navigator. A native modal would cover the
 // toast, and iOS cannot present one modal or picker while another is closing.
+import { NavigationContext } from "@react-navigation/native";
 import {
+  useContext,
   useId,
   useLayoutEffect,
   useState,
@@ -53,6 +55,13 @@ export function Overlay({
     () => () =>
       store.setState(({ [id]: removed, ...remaining }) => remaining, true),
     [id, store],
+  );
+
+  // A link or a share can open another screen, which the overlay would cover.
+  const navigation = useContext(NavigationContext);
+  useLayoutEffect(
+    () => navigation?.addListener("blur", () => onClose()),
+    [navigation, onClose],
   );
 
   useLayoutEffect(() => {
