@@ -21,6 +21,7 @@ export function createFakeSystem(): FakeSystem {
     snapshot: undefined,
     searchEntries,
     openAppSettings: async () => undefined,
+    moveScreenReaderFocus: () => undefined,
     async publishSnapshot(snapshot) {
       system.snapshot = snapshot;
     },

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { MAX_FONT_SCALE, TYPOGRAPHY, type ColorName } from "../theme/tokens";
 import { useTheme } from "../theme/useTheme";
@@ -7,6 +7,7 @@ export interface AppTextProps extends TextProps {
   variant?: keyof typeof TYPOGRAPHY;
   color?: ColorName;
   isCentered?: boolean;
+  ref?: Ref<Text>;
   /** Takes the free width of a row. */
   grows?: boolean;
 }

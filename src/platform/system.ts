@@ -1,3 +1,4 @@
+import type { HostInstance } from "react-native";
 import type { Unsubscribe } from "./services";
 import type { SystemSnapshot } from "./systemSnapshot";
 
@@ -22,6 +23,7 @@ export interface SystemSearchIndex {
 export interface SystemIntegration {
   /** Opens the app's page in the system's settings. */
   openAppSettings(): Promise<void>;
+  moveScreenReaderFocus(view: HostInstance): void;
   /** Replaces the stored snapshot and redraws the widgets. */
   publishSnapshot(snapshot: SystemSnapshot): Promise<void>;
   searchIndex: SystemSearchIndex;

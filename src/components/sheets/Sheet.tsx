@@ -1,4 +1,10 @@
-import { useLayoutEffect, type PropsWithChildren, type ReactNode } from "react";
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
 import {
   Keyboard,
@@ -6,6 +12,7 @@ import {
   ScrollView,
   StyleSheet,
   View,
+  type Text,
 } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -20,6 +27,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayout } from "../../hooks/useLayout";
+import { useServices } from "../../state/contexts";
 import { RADII, SPACING, TRANSITION_MS } from "../../theme/tokens";
 import { createThemedStyles } from "../../theme/useTheme";
 import { AppText } from "../AppText";
@@ -36,6 +44,24 @@ export interface SheetProps {
   /** Buttons that stay visible under the scrolling content. */
   footer?: ReactNode;
   onClose(): void;
+}
+
+/** Takes the screen reader's focus once the sheet has slid in. */
+function SheetTitle({ title }: { title: string }): ReactNode {
+  const { system } = useServices();
+  const titleRef = useRef<Text>(null);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => titleRef.current && system.moveScreenReaderFocus(titleRef.current),
+      TRANSITION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [system]);
+  return (
+    <AppText ref={titleRef} role="heading" variant="title" numberOfLines={3}>
+      {title}
+    </AppText>
+  );
 }
 
 function SheetPanel({
@@ -80,9 +106,7 @@ function SheetPanel({
           <View collapsable={false}>
             {!isWide && <View style={styles.grabber} />}
             <Row gap="md" wraps style={styles.header}>
-              <AppText role="heading" variant="title" numberOfLines={3}>
-                {title}
-              </AppText>
+              <SheetTitle title={title} />
               {accessory}
             </Row>
           </View>

@@ -1,4 +1,4 @@
-import { AppState, Linking } from "react-native";
+import { AccessibilityInfo, AppState, Linking } from "react-native";
 import type { SystemIntegration } from "../system";
 import FixfinchSystem from "./specs/NativeFixfinchSystem";
 import { redrawAndroidWidgets } from "./widgets/androidWidgets";
@@ -9,6 +9,8 @@ export function createSystem(
 ): SystemIntegration {
   return {
     openAppSettings: () => Linking.openSettings(),
+    moveScreenReaderFocus: view =>
+      AccessibilityInfo.sendAccessibilityEvent(view, "focus"),
 
     async publishSnapshot(snapshot) {
       await FixfinchSystem.writeSnapshot(JSON.stringify(snapshot));

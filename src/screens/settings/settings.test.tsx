@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import {
   createTestDevice,
   pressButton,
@@ -25,4 +25,12 @@ it("changes the language at once", async () => {
   expect(
     await screen.findByRole("heading", { name: "設定" }),
   ).toBeOnTheScreen();
+});
+
+it("moves the screen reader's focus into a sheet that opens", async () => {
+  const { services } = await createTestDevice();
+  const moveFocus = jest.spyOn(services.system, "moveScreenReaderFocus");
+  await renderApp(services, SETTINGS);
+  await pressButton(/^Appearance/);
+  await waitFor(() => expect(moveFocus).toHaveBeenCalledTimes(1));
 });
