@@ -28,7 +28,8 @@ function convertText({ table }: Conversion, text: string): string {
 }
 
 function convertComment(conversion: Conversion, cell: string): TrackerComment {
-  const [, dateText = "", text = ""] = JIRA_COMMENT.exec(cell) ?? [];
+  const match = conversion.table.dialect === "jira" && JIRA_COMMENT.exec(cell);
+  const [, dateText = "", text = ""] = match || [];
   const date = parseDate(dateText, conversion.dateOrder);
   return {
     key: date ? dateText : "",

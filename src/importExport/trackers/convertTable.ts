@@ -58,8 +58,7 @@ function findRowProblem(
 
 function findProjectName(table: Table): string | undefined {
   const header = table.dialect === "linear" ? "Team" : "Project name";
-  const [firstRow] = table.rows;
-  return (firstRow && createCellReader(table, header)(firstRow)) || undefined;
+  return table.rows.map(createCellReader(table, header)).find(Boolean);
 }
 
 /** Call it once `findOpenQuestion` finds none. */

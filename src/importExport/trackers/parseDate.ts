@@ -117,14 +117,17 @@ export function inspectDateOrder(values: string[]): DateOrderEvidence {
       continue;
     }
     if (Math.max(first, second) > 12) {
-      provenOrders.add(first > second ? "dayFirst" : "monthFirst");
+      const order = first > second ? "dayFirst" : "monthFirst";
+      if (!provenOrders.has(order) && parseDate(value, order)) {
+        provenOrders.add(order);
+      }
     } else if (!ambiguousValue && parseDate(value, "dayFirst")) {
       ambiguousValue = value;
     }
   }
-  const [order] = provenOrders;
+  const [provenOrder] = provenOrders;
   return {
-    order: provenOrders.size === 1 ? order : undefined,
+    order: provenOrders.size === 1 ? provenOrder : undefined,
     ambiguousValue,
   };
 }

@@ -2,7 +2,7 @@ import isEqual from "fast-deep-equal";
 import Papa from "papaparse";
 import { ImportError } from "../importError";
 import { MAX_TRACKER_ROW_COUNT } from "../limits";
-import { findColumnField, normalizeName } from "./vocabulary";
+import { findColumnField, findKind, normalizeName } from "./vocabulary";
 
 export type TableDialect = "linear" | "jira" | "spreadsheet";
 
@@ -24,35 +24,52 @@ const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 100_000;
 const MAX_COLUMN_COUNT = 2000;
 
+/** Linear writes an apostrophe before these characters, so that a spreadsheet runs no formula. */
+const FORMULA_GUARD = /^'(?=[-+=@<>∑√∏＜＞≤≥＝≠±÷×])/;
+
 function countFilledCells(cells: string[]): number {
   return cells.filter(cell => cell.trim() !== "").length;
 }
 
+/** `Bug` and `Task` do not count, because they are also the values of a type column. */
+function countKnownFields(cells: string[]): number {
+  const names = cells.filter(cell => !findKind(cell));
+  return new Set(names.map(findColumnField).filter(Boolean)).size;
+}
+
 /**
- * The header is the first row with the most known names. Without two known names
- * it is the first of the fullest rows, which passes over a title above it.
+ * The header is the first row with the most known names. Without two known names it is
+ * the first row that is over half as full as the median one, which passes over a title.
  */
+function findHeaderRow(rows: string[][]): { rowIndex: number; score: number } {
+  const knownCounts = rows.map(countKnownFields);
+  const knownCount = Math.max(...knownCounts);
+  if (knownCount >= 2) {
+    return {
+      rowIndex: knownCounts.indexOf(knownCount),
+      score: knownCount * MAX_COLUMN_COUNT,
+    };
+  }
+  const filledCounts = rows.map(countFilledCells);
+  const sortedCounts = filledCounts
+    .filter(Boolean)
+    .sort((left, right) => left - right);
+  const medianCount =
+    sortedCounts[Math.floor((sortedCounts.length - 1) / 2)] ?? 0;
+  const rowIndex = filledCounts.findIndex(count => count > medianCount / 2);
+  return { rowIndex, score: filledCounts[rowIndex] ?? 0 };
+}
+
+/** Of delimiters whose headers score the same, the first wins. */
 function findHeader(text: string): { delimiter: string; rowIndex: number } {
-  let best = { delimiter: ",", rowIndex: 0, score: 0 };
-  for (const delimiter of DELIMITERS) {
+  return DELIMITERS.map(delimiter => {
     const { data } = Papa.parse<string[]>(text.slice(0, HEADER_SEARCH_LENGTH), {
       delimiter,
       newline: "\n",
       preview: HEADER_SEARCH_ROW_COUNT,
     });
-    for (const [rowIndex, cells] of data.entries()) {
-      const knownFields = new Set(cells.map(findColumnField).filter(Boolean));
-      const isOnlyHeader = cells.length === 1 && knownFields.has("title");
-      const score =
-        knownFields.size >= 2
-          ? knownFields.size * MAX_COLUMN_COUNT
-          : countFilledCells(cells) + (isOnlyHeader ? 0.5 : 0);
-      if (score > best.score) {
-        best = { delimiter, rowIndex, score };
-      }
-    }
-  }
-  return best;
+    return { delimiter, ...findHeaderRow(data) };
+  }).reduce((best, header) => (header.score > best.score ? header : best));
 }
 
 function detectDialect(headers: string[]): TableDialect {
@@ -117,6 +134,11 @@ export function parseTable(text: string): Table {
   const dialect = detectDialect(headers);
   if (dialect !== "spreadsheet") {
     checkLastRow(text, rows);
+  }
+  if (dialect === "linear") {
+    for (const row of rows) {
+      row.cells = row.cells.map(cell => cell.replace(FORMULA_GUARD, ""));
+    }
   }
   return { dialect, headers, rows };
 }

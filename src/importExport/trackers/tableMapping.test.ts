@@ -35,6 +35,12 @@ it("asks about the order when the dates contradict each other", () => {
   expect(findFirstQuestion(text)).toBe("dateOrder");
 });
 
+it("takes no order from a value that is no date", () => {
+  expect(findFirstQuestion("Title,Created\nA,01/02/2024\nB,44/02/2024")).toBe(
+    "dateOrder",
+  );
+});
+
 it("takes the order from a date that fits only one", () => {
   const table = parseTable("Title,Created\nA,01/02/2024\nB,01/13/2024");
 
