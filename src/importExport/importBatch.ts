@@ -13,6 +13,8 @@ import type { ImportErrorCode, ImportErrorDetails } from "./importError";
 /** Changing it would make every repeated import create duplicates. */
 const IMPORT_ID_NAMESPACE = "6f0c1d0e-5b57-4b0a-9d0f-3a7c52e8f4b1";
 
+const EDIT_TIME_SCHEMA = TIMESTAMP_SCHEMA.nullish();
+
 /** The same `keys` always give the same id, so a repeated import finds its earlier records. */
 export function deriveRecordId(...keys: string[]): string {
   return createNamedUuid(JSON.stringify(keys), IMPORT_ID_NAMESPACE);
@@ -100,11 +102,17 @@ export class ImportBatch {
       this.skipped.push({ reason, label, rowNumber, field });
       return undefined;
     };
-    // This also drops the undefined fields.
-    const fields = removeUnstorableText(candidate.fields);
-    const values = { ...removeUnstorableText(defaults), ...fields };
+    const fields = Object.fromEntries(
+      Object.entries(candidate.fields).filter(
+        ([, value]) => value !== undefined,
+      ),
+    );
+    const values = removeUnstorableText<Record<string, unknown>>({
+      ...defaults,
+      ...fields,
+    });
     const id = ID_SCHEMA.safeParse(candidate.id);
-    const updatedAt = TIMESTAMP_SCHEMA.nullish().safeParse(candidate.updatedAt);
+    const updatedAt = EDIT_TIME_SCHEMA.safeParse(candidate.updatedAt);
     const data = RECORD_SCHEMAS[type].safeParse(values);
     if (!data.success) {
       const [issue] = data.error.issues;

@@ -29,6 +29,25 @@ it("reads back any string that it wrote", () => {
   );
 });
 
+it("writes what another YAML parser reads back", () => {
+  const text = fc.oneof(createTextArbitrary(), fc.string({ unit: "binary" }));
+  fc.assert(
+    fc.property(text, title => {
+      const fields = {
+        title,
+        icon: { title },
+        attachments: [{ title, size: 1 }],
+        tags: [],
+      };
+
+      const yaml = formatFrontMatter(fields).slice(4, -4);
+
+      expect(parse(yaml, { version: "1.1" })).toEqual(fields);
+    }),
+    RUN_OPTIONS,
+  );
+});
+
 it("gives fields or an ImportError for any text", () => {
   const fragments = fc.array(
     fc.oneof(createTextArbitrary(), fc.constantFrom("a: ", "[", "{", "? ")),
@@ -57,6 +76,12 @@ it("keeps a hand-typed version as text", () => {
   });
 });
 
+it("refuses a field that is given twice", () => {
+  expect(
+    getParseError("---\nstatus: open\nstatus: closed\n---\n"),
+  ).toMatchObject({ details: { line: 3 } });
+});
+
 it("names the line of a syntax error", () => {
   expect(getParseError("---\nkind: bug\ntitle: a: b\n---\n")).toMatchObject({
     code: "invalidFrontMatter",
@@ -69,7 +94,7 @@ it.each([
   ["block", `\n${"- ".repeat(200_000)}`],
 ])("refuses deeply nested %s collections", (_style, value) => {
   expect(getParseError(`---\ntags: ${value}\n---\n`)).toMatchObject({
-    code: "nestedTooDeeply",
+    code: "invalidFrontMatter",
   });
 });
 

@@ -1,4 +1,4 @@
-import { Composer, Lexer, Parser, stringify, type CST } from "yaml";
+import { FAILSAFE_SCHEMA, load, nullCoreTag, YAMLException } from "js-yaml";
 import { ImportError } from "../importError";
 import { MAX_FRONT_MATTER_LENGTH, MAX_NESTING_DEPTH } from "../limits";
 
@@ -6,55 +6,75 @@ export type Fields = Record<string, unknown>;
 
 const FRONT_MATTER = /^---[ \t]*\n([^]*?\n)---[ \t]*(?:\n|$)/;
 
+/** Words that start with a letter, or a UUID. Any other string is quoted. */
+const PLAIN_STRING =
+  /^\p{L}[\p{L}\d./-]*( [\p{L}\d./-]+)*$|^[\da-f]{8}(-[\da-f]{4,12}){4}$/u;
+/** What a YAML 1.1 parser would not read as a string. */
+const YAML_KEYWORD = /^(y|n|yes|no|on|off|true|false|null|e[-\d]+)$/i;
+/** JSON allows these in a string, and YAML does not. */
+const UNPRINTABLE_CHARACTERS = /[\u007f-\u009f\u2028\u2029\ufeff\ufffe\uffff]/g;
+
+/** Every scalar but null stays a string, so that a hand-typed `version: 2.10` keeps its zero. */
+const TEXT_SCHEMA = FAILSAFE_SCHEMA.withTags(nullCoreTag);
+
 export function isFields(value: unknown): value is Fields {
   return typeof value === "object" && value !== null && !Array.isArray(value);
 }
 
-export function formatFrontMatter(fields: Fields): string {
-  const yaml = stringify(fields, {
-    aliasDuplicateObjects: false,
-    blockQuote: false,
-    // Also quotes what older parsers would not read as a string, such as `no`.
-    compat: "yaml-1.1",
-    doubleQuotedAsJSON: true,
-    lineWidth: 0,
-  });
-  return `---\n${yaml}---\n`;
+/** A scalar or an empty list. JSON is valid YAML. */
+function formatInlineValue(value: unknown): string {
+  if (
+    typeof value === "string" &&
+    PLAIN_STRING.test(value) &&
+    !YAML_KEYWORD.test(value)
+  ) {
+    return value;
+  }
+  return JSON.stringify(value).replace(
+    UNPRINTABLE_CHARACTERS,
+    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, "0")}`,
+  );
 }
 
-/** Stops at the first excess level, before the recursive composer sees it. */
-function parseTokens(yaml: string): CST.Token[] {
-  const parser = new Parser();
-  const tokens: CST.Token[] = [];
-  for (const lexeme of new Lexer().lex(yaml)) {
-    tokens.push(...parser.next(lexeme));
-    if (parser.stack.length > MAX_NESTING_DEPTH) {
-      throw new ImportError("nestedTooDeeply");
-    }
+/** Each line after the first starts with `indent`. */
+function formatMapping(fields: Fields, indent: string): string {
+  const childIndent = `${indent}  `;
+  function formatListEntry(entry: unknown): string {
+    const text = isFields(entry)
+      ? formatMapping(entry, `${childIndent}  `)
+      : formatInlineValue(entry);
+    return `\n${childIndent}- ${text}`;
   }
-  return [...tokens, ...parser.end()];
+
+  return Object.entries(fields)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => {
+      if (Array.isArray(value) && value.length > 0) {
+        return `${name}:${value.map(formatListEntry).join("")}`;
+      }
+      return isFields(value)
+        ? `${name}:\n${childIndent}${formatMapping(value, childIndent)}`
+        : `${name}: ${formatInlineValue(value)}`;
+    })
+    .join(`\n${indent}`);
+}
+
+/** Not js-yaml's `dump`, which would triple an export's time and can change its output with an update. */
+export function formatFrontMatter(fields: Fields): string {
+  return `---\n${formatMapping(fields, "")}\n---\n`;
 }
 
 function parseYaml(yaml: string): unknown {
-  const composer = new Composer({
-    // Every scalar but null stays a string, so that a hand-typed `version: 2.10` keeps its zero.
-    schema: "failsafe",
-    customTags: ["null"],
-    logLevel: "silent",
-    // The check takes quadratic time.
-    uniqueKeys: false,
-  });
-  const [yamlDocument] = composer.compose(parseTokens(yaml), true, yaml.length);
-  const [error] = yamlDocument?.errors ?? [];
-  if (error) {
-    // The opening `---` is line 1.
-    const line = yaml.slice(0, error.pos[0]).split("\n").length + 1;
-    throw new ImportError("invalidFrontMatter", { line });
-  }
   try {
-    return yamlDocument?.toJS({ maxAliasCount: 0 });
-  } catch {
-    throw new ImportError("invalidFrontMatter", { line: 1 });
+    return load(yaml, {
+      schema: TEXT_SCHEMA,
+      maxDepth: MAX_NESTING_DEPTH,
+      maxAliases: 0,
+    });
+  } catch (error) {
+    const lineIndex = error instanceof YAMLException ? error.mark?.line : 0;
+    // The opening `---` is line 1.
+    throw new ImportError("invalidFrontMatter", { line: (lineIndex ?? 0) + 2 });
   }
 }
 
