@@ -1,25 +1,24 @@
-import { strFromU8, strToU8 } from "fflate";
+import { strFromU8 } from "fflate";
 import { ImportError } from "./importError";
 import { MAX_NESTING_DEPTH } from "./limits";
 
+/** Undefined for invalid UTF-8. Hermes has no `TextDecoder`, and fflate's substitute accepts any bytes. */
+export function decodeUtf8(bytes: Uint8Array): string | undefined {
+  try {
+    return decodeURIComponent(escape(strFromU8(bytes, true)));
+  } catch {
+    return undefined;
+  }
+}
+
 /** Decodes UTF-8 and gives every line a `\n` ending. Another encoding is refused, not guessed. */
 export function decodeText(bytes: Uint8Array): string {
-  try {
-    const text = strFromU8(bytes);
-    // The decoder substitutes for invalid bytes, and may drop a byte order mark.
-    const encoded = strToU8(text);
-    const offset = bytes.length - encoded.length;
-    const isLossless = encoded.every(
-      (byte, index) => byte === bytes[offset + index],
-    );
-    // UTF-16 of ASCII text is valid UTF-8, with NUL as every second character.
-    if (isLossless && !text.slice(0, 2).includes("\0")) {
-      return text.replace(/^\ufeff/, "").replace(/\r\n?/g, "\n");
-    }
-  } catch {
-    // On Hermes the decoder throws when the last sequence is incomplete.
+  const text = decodeUtf8(bytes);
+  // UTF-16 of ASCII text is valid UTF-8, with NUL as every second character.
+  if (text === undefined || text.slice(0, 2).includes("\0")) {
+    throw new ImportError("notUtf8");
   }
-  throw new ImportError("notUtf8");
+  return text.replace(/^\ufeff/, "").replace(/\r\n?/g, "\n");
 }
 
 function checkJsonDepth(text: string): void {

@@ -8,6 +8,7 @@ import {
   MAX_EXPANSION_RATIO,
   MIN_EXPANSION_ALLOWANCE_BYTES,
 } from "../limits";
+import { decodeUtf8 } from "../parseText";
 import type { Checkpoint } from "../task";
 import type { ByteSource } from "./byteSource";
 
@@ -25,6 +26,8 @@ const END_RECORD = { signature: 0x06054b50, length: 22 };
 const ZIP64_LOCATOR = { signature: 0x07064b50, length: 20 };
 const ZIP64_END_RECORD_LENGTH = 56;
 const ENTRY_HEADER = { signature: 0x02014b50, length: 46 };
+const ZIP64_EXTRA_FIELD_ID = 1;
+const ZIP64_PLACEHOLDER = 0xffffffff;
 const MAX_COMMENT_LENGTH = 0xffff;
 const METHODS = { stored: 0, deflated: 8 };
 
@@ -48,7 +51,7 @@ async function findEndRecordOffset(source: ByteSource): Promise<number> {
 /** Of each 64-bit field only the low half is read, because `MAX_ARCHIVE_BYTES` fits in it. */
 async function locateDirectory(
   source: ByteSource,
-): Promise<{ entryCount: number; offset: number }> {
+): Promise<{ offset: number; sizeBytes: number }> {
   const endOffset = await findEndRecordOffset(source);
   const locator = await source.readView(
     Math.max(0, endOffset - ZIP64_LOCATOR.length),
@@ -60,15 +63,38 @@ async function locateDirectory(
       ZIP64_END_RECORD_LENGTH,
     );
     return {
-      entryCount: record.getUint32(32, true),
+      sizeBytes: record.getUint32(40, true),
       offset: record.getUint32(48, true),
     };
   }
   const record = await source.readView(endOffset, END_RECORD.length);
   return {
-    entryCount: record.getUint16(10, true),
+    sizeBytes: record.getUint32(12, true),
     offset: record.getUint32(16, true),
   };
+}
+
+/** Finder writes UTF-8 without the flag that says so. Windows uses its code page, for which any distinct text will do. */
+function decodeName(bytes: Uint8Array): string {
+  return decodeUtf8(bytes) ?? strFromU8(bytes, true);
+}
+
+/** Replaces each placeholder in `values` with the next value of the Zip64 extra field (APPNOTE 4.5.3). */
+function resolveZip64Values(values: number[], extraFields: DataView): number[] {
+  try {
+    let offset = 0;
+    while (extraFields.getUint16(offset, true) !== ZIP64_EXTRA_FIELD_ID) {
+      offset += 4 + extraFields.getUint16(offset + 2, true);
+    }
+    let valueIndex = 0;
+    return values.map(value =>
+      value === ZIP64_PLACEHOLDER
+        ? extraFields.getUint32(offset + 4 + 8 * valueIndex++, true)
+        : value,
+    );
+  } catch {
+    throw new ImportError("damagedArchive");
+  }
 }
 
 async function readEntryHeader(
@@ -86,23 +112,32 @@ async function readEntryHeader(
   }
   const nameOffset = offset + ENTRY_HEADER.length;
   const nameLength = header.getUint16(28, true);
-  const trailerLength = header.getUint16(30, true) + header.getUint16(32, true);
-  // Finder writes UTF-8 names without the flag that says so. Some Windows tools write `\`.
-  const name = strFromU8(await source.readBytes(nameOffset, nameLength));
-  const path = name.replace(/\\/g, "/");
-  if (UNSAFE_PATH.test(path)) {
-    throw new ImportError("unsafePath", { path });
+  const extraLength = header.getUint16(30, true);
+  const commentLength = header.getUint16(32, true);
+  const name = decodeName(await source.readBytes(nameOffset, nameLength));
+  const slashedName = name.replace(/\\/g, "/");
+  if (UNSAFE_PATH.test(slashedName)) {
+    throw new ImportError("unsafePath", { path: slashedName });
   }
+  const values = [24, 20, 42].map(index => header.getUint32(index, true));
+  const [sizeBytes = 0, compressedBytes = 0, headerOffset = 0] =
+    values.includes(ZIP64_PLACEHOLDER)
+      ? resolveZip64Values(
+          values,
+          await source.readView(nameOffset + nameLength, extraLength),
+        )
+      : values;
   return {
     entry: {
-      path,
+      // Some Windows tools separate with `\`. Beside `/`, that byte is half of a Shift JIS character.
+      path: name.includes("/") ? name : slashedName,
       isDeflated: method === METHODS.deflated,
       checksum: header.getInt32(16, true),
-      compressedBytes: header.getUint32(20, true),
-      sizeBytes: header.getUint32(24, true),
-      headerOffset: header.getUint32(42, true),
+      compressedBytes,
+      sizeBytes,
+      headerOffset,
     },
-    nextOffset: nameOffset + nameLength + trailerLength,
+    nextOffset: nameOffset + nameLength + extraLength + commentLength,
   };
 }
 
@@ -112,9 +147,6 @@ export async function readZipDirectory(
   checkpoint: Checkpoint,
 ): Promise<ZipEntry[]> {
   const directory = await locateDirectory(source);
-  if (directory.entryCount > MAX_ARCHIVE_ENTRY_COUNT) {
-    throw new ImportError("tooManyEntries", { limit: MAX_ARCHIVE_ENTRY_COUNT });
-  }
   let remainingBytes = Math.min(
     MAX_ARCHIVE_BYTES,
     Math.max(
@@ -124,7 +156,13 @@ export async function readZipDirectory(
   );
   const entries: ZipEntry[] = [];
   let offset = directory.offset;
-  while (entries.length < directory.entryCount) {
+  // The entry count is not used, because tools without Zip64 let it overflow at 65,536.
+  while (offset < directory.offset + directory.sizeBytes) {
+    if (entries.length === MAX_ARCHIVE_ENTRY_COUNT) {
+      throw new ImportError("tooManyEntries", {
+        limit: MAX_ARCHIVE_ENTRY_COUNT,
+      });
+    }
     const { entry, nextOffset } = await readEntryHeader(source, offset);
     remainingBytes -= Math.max(entry.sizeBytes, entry.compressedBytes);
     if (remainingBytes < 0) {
@@ -132,7 +170,7 @@ export async function readZipDirectory(
     }
     entries.push(entry);
     offset = nextOffset;
-    await checkpoint(entries.length / directory.entryCount);
+    await checkpoint((offset - directory.offset) / directory.sizeBytes);
   }
   return entries;
 }
