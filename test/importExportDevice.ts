@@ -33,6 +33,7 @@ export async function createImportExportDevice(
   const dependencies = {
     database,
     files,
+    syncRecords: () => Promise.resolve(),
     downloadAsset: (_assetId: string): Promise<unknown> =>
       Promise.reject(new Error("The device is offline")),
   };

@@ -18,6 +18,8 @@ export class RecordNotFoundError extends Error {
 export interface RecordInput<Type extends RecordType> {
   id: string;
   data: RecordData<Type>;
+  /** When a restored or imported edit was made, so that it loses to later ones on the server. Defaults to now. */
+  editedAt?: string | null;
 }
 
 /** Makes this device's edits. Each gets its `updatedAt`, `editTimes` entry and pending marker. */
@@ -57,12 +59,12 @@ export class RecordWriter {
     );
     const envelopes = removeUnstorableText(records)
       .filter(({ id, data }) => !isEqual(data, storedCopies.get(id)?.data))
-      .map(({ id, data }) => ({
+      .map(({ id, data, editedAt }) => ({
         type,
         id,
         data,
         deleted: false,
-        ...this.stampEdit(storedCopies.get(id)),
+        ...this.stampEdit(storedCopies.get(id), editedAt),
       }));
     await storeEnvelopes(this.transaction, type, envelopes, "pending");
     return envelopes.length;
@@ -128,11 +130,15 @@ export class RecordWriter {
   }
 
   /** An edit must beat the copy that it was made on, whatever the clock says. */
-  private stampEdit(previous: EditStamp | undefined): EditStamp {
+  private stampEdit(
+    previous: EditStamp | undefined,
+    editedAt?: string | null,
+  ): EditStamp {
+    const editTime = editedAt && editedAt < this.now ? editedAt : this.now;
     const updatedAt =
-      previous && previous.updatedAt >= this.now
+      previous && previous.updatedAt >= editTime
         ? new Date(Date.parse(previous.updatedAt) + 1).toISOString()
-        : this.now;
+        : editTime;
     return {
       updatedAt,
       editTimes: {

@@ -1,9 +1,13 @@
 import { v4 as createUuid } from "uuid";
 import { getAssetPath } from "../database/assetFiles";
-import { insertBackdatedRecords } from "../database/insertBackdatedRecords";
-import { writeRecords } from "../database/writeRecords";
+import { writeRecords, type RecordInput } from "../database/writeRecords";
+import type { UserRecordType } from "../domain/recordSchemas";
 import { TEMPORARY_DIRECTORY, type FileSystem } from "../platform/files";
-import { compareRecords, type Outcome } from "./compareRecords";
+import {
+  compareRecords,
+  type ComparedRecord,
+  type Outcome,
+} from "./compareRecords";
 import type { ImportBatch, IncomingAsset } from "./importBatch";
 import { findNewAssets, type ImportDependencies } from "./previewImport";
 import {
@@ -16,6 +20,22 @@ import {
 export interface ImportResult {
   addedCount: number;
   updatedCount: number;
+}
+
+const ADDED_OUTCOMES: Outcome[] = ["new", "deleted"];
+
+/**
+ * A record keeps the file's edit time, so that an old file loses to newer copies on the server.
+ * Undoing a delete or a newer edit is the user's own decision, and so counts as an edit made now.
+ */
+function toRecordInput({
+  id,
+  data,
+  updatedAt,
+  outcome,
+}: ComparedRecord): RecordInput<UserRecordType> {
+  const undoesLaterEdit = outcome === "deleted" || outcome === "newer";
+  return { id, data, editedAt: undoesLaterEdit ? null : updatedAt };
 }
 
 /** Each file reaches its asset path by a move, so that a crash leaves no partial asset. */
@@ -49,9 +69,9 @@ export async function applyImport(
   await checkpoint(0);
   const newAssets = await findNewAssets(files, batch);
   const assetShare = newAssets.size > 0 ? 0.5 : 0;
-  const replacedOutcomes: Outcome[] = options.overwritesNewer
-    ? ["deleted", "changed", "newer"]
-    : ["deleted", "changed"];
+  const writtenOutcomes: Outcome[] = options.overwritesNewer
+    ? [...ADDED_OUTCOMES, "changed", "newer"]
+    : [...ADDED_OUTCOMES, "changed"];
   const result = { addedCount: 0, updatedCount: 0 };
 
   try {
@@ -67,23 +87,15 @@ export async function applyImport(
         batch.records,
         scaleCheckpoint(checkpoint, assetShare, 1),
         async (type, records) => {
-          const newRecords = records.filter(({ outcome }) => outcome === "new");
-          const replacements = records.filter(({ outcome }) =>
-            replacedOutcomes.includes(outcome),
+          const writtenRecords = records.filter(({ outcome }) =>
+            writtenOutcomes.includes(outcome),
           );
-          const revivedCount = records.filter(
-            ({ outcome }) => outcome === "deleted",
-          ).length;
-          await insertBackdatedRecords(
-            writer,
-            database.deviceId,
-            type,
-            newRecords,
-          );
-          // An ordinary edit, so that it also beats the tombstone or copy on the server.
-          await writer.put(type, replacements);
-          result.addedCount += newRecords.length + revivedCount;
-          result.updatedCount += replacements.length - revivedCount;
+          await writer.put(type, writtenRecords.map(toRecordInput));
+          for (const { outcome } of writtenRecords) {
+            result[
+              ADDED_OUTCOMES.includes(outcome) ? "addedCount" : "updatedCount"
+            ]++;
+          }
         },
       ),
     );

@@ -210,3 +210,19 @@ it("holds nothing from the keychain or the preferences", async () => {
 
   expect(JSON.stringify(texts)).not.toContain("secret-value");
 });
+
+it("can be cancelled while a download is in progress", async () => {
+  const device = await createDeviceWithItem();
+  const assetId = await device.insertAttachment(
+    device.itemId,
+    "log.txt",
+    strToU8("trace"),
+  );
+  await device.files.remove(getAssetPath(assetId));
+  const controller = new AbortController();
+  const downloadAsset = () => new Promise(() => controller.abort());
+
+  await expect(
+    exportProjects({ ...device, downloadAsset }, { signal: controller.signal }),
+  ).rejects.toThrow(TaskCancelledError);
+});

@@ -33,7 +33,7 @@ import {
   RELEASE_DIRECTORY,
   TRIAGE_FILE,
 } from "./markdown/layout";
-import { createCheckpoint, type TaskOptions } from "./task";
+import { createCheckpoint, waitUnlessAborted, type TaskOptions } from "./task";
 
 export interface ExportDependencies {
   database: Database;
@@ -61,6 +61,7 @@ export interface ExportResult {
 
 interface ExportRun extends ExportDependencies {
   zip: ZipWriter;
+  signal: AbortSignal | undefined;
   result: ExportResult;
   reportProgress(): Promise<void>;
 }
@@ -70,12 +71,15 @@ const PNG_FIRST_BYTE = 0x89;
 
 /** Downloads the asset if needed. Undefined when that fails: the export names the file and goes on. */
 async function obtainAssetFile(
-  { files, downloadAsset }: ExportRun,
+  { files, downloadAsset, signal }: ExportRun,
   assetId: string,
 ): Promise<ExportedAsset | undefined> {
   const path = getAssetPath(assetId);
   if ((await files.getSize(path)) === undefined) {
-    await downloadAsset(assetId).catch(() => undefined);
+    await waitUnlessAborted(
+      downloadAsset(assetId).catch(() => undefined),
+      signal,
+    );
   }
   const sizeBytes = await files.getSize(path);
   return sizeBytes === undefined ? undefined : { path, sizeBytes };
@@ -208,6 +212,7 @@ export async function exportProjects(
   const run: ExportRun = {
     ...dependencies,
     zip: new ZipWriter(files, path),
+    signal: options.signal,
     result,
     reportProgress: () => checkpoint(result.itemCount / (totalItemCount + 1)),
   };

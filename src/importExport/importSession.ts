@@ -32,6 +32,11 @@ export interface ImportSession {
   };
 }
 
+export interface SessionDependencies extends ImportDependencies {
+  /** Also resolves when the device is signed out or offline. */
+  syncRecords(): Promise<void>;
+}
+
 export type ImportFormat =
   | "fixfinch"
   | "gitHub"
@@ -94,7 +99,7 @@ export async function previewSession(
 
 /** Reads `file` and previews it, unless the user first has to look at a table's mapping. */
 export async function startImportSession(
-  dependencies: ImportDependencies,
+  dependencies: SessionDependencies,
   file: PickedFile,
   checkpoint: Checkpoint,
 ): Promise<ImportSession> {
@@ -104,6 +109,8 @@ export async function startImportSession(
     file,
     scaleCheckpoint(checkpoint, 0, 0.7),
   );
+  // A deletion that this device has not pulled yet would undo the restore at the next sync.
+  await dependencies.syncRecords();
   // Linear and Jira label their bugs, so what has no label there is planned work.
   const isPlanningTool = ["linear", "jira"].includes(getImportFormat(source));
   const session: ImportSession = {

@@ -17,7 +17,11 @@ async function exportArchive({ database, services, engine }: TestDevice) {
 
 async function restoreArchive(device: TestDevice, archive: Uint8Array) {
   const { files } = device.services;
-  const dependencies = { database: device.database, files };
+  const dependencies = {
+    database: device.database,
+    files,
+    syncRecords: () => device.engine.sync(),
+  };
   const file = await createPickedFile(files, "backup.zip", archive);
   const session = await startImportSession(
     dependencies,
@@ -39,6 +43,40 @@ it("keeps a restored item after sync, although another device deleted it with a 
 
   expect(await deviceB.readItem(itemId)).toMatchObject({
     title: "Crash on launch",
+  });
+});
+
+it("keeps a restored item whose deletion this device had not pulled yet", async () => {
+  const { deviceA, deviceB, itemId } = await createSyncedPair();
+  const archive = await exportArchive(deviceA);
+  await deviceB.deleteRecord("item", itemId);
+  await syncDevices(deviceB);
+
+  await restoreArchive(deviceA, archive);
+  await syncDevices(deviceA, deviceB);
+
+  expect(await deviceB.readItem(itemId)).toMatchObject({
+    title: "Crash on launch",
+  });
+});
+
+it("lets a newer edit on the server beat a backup that replaced an older copy offline", async () => {
+  const { server, deviceA, deviceB, itemId } = await createSyncedPair();
+  deviceA.clock.advance(60_000);
+  await deviceA.updateItem(itemId, { title: "Backed-up title" });
+  const archive = await exportArchive(deviceA);
+  deviceA.clock.advance(60_000);
+  await deviceA.updateItem(itemId, { title: "Newer title" });
+  await syncDevices(deviceA);
+  deviceB.clock.advance(3_600_000);
+
+  server.isOffline = true;
+  await restoreArchive(deviceB, archive);
+  server.isOffline = false;
+  await syncDevices(deviceB);
+
+  expect(await deviceB.readItem(itemId)).toMatchObject({
+    title: "Newer title",
   });
 });
 

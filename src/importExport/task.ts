@@ -39,3 +39,20 @@ export function scaleCheckpoint(
 ): Checkpoint {
   return fraction => checkpoint(start + fraction * (end - start));
 }
+
+/** For a wait that has no checkpoints. After an abort `operation` goes on, and its result is dropped. */
+export function waitUnlessAborted<Result>(
+  operation: Promise<Result>,
+  signal: AbortSignal | undefined,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const cancel = (): void => reject(new TaskCancelledError());
+    if (signal?.aborted) {
+      cancel();
+    }
+    signal?.addEventListener("abort", cancel);
+    operation
+      .then(resolve, reject)
+      .finally(() => signal?.removeEventListener("abort", cancel));
+  });
+}

@@ -92,6 +92,76 @@ it.each([
   expect(issues).toMatchObject([{ title: "Crash, again", status: "resolved" }]);
 });
 
+it.each([
+  [
+    "a separator in its only column",
+    ["Title", "Crash", "Hang; again"],
+    ["Title"],
+  ],
+  [
+    "an unnamed column",
+    ["Was,Wer,", "Absturz,Kim,x", "Leer,Kim,"],
+    ["Was", "Wer", ""],
+  ],
+  [
+    "values that look like headers",
+    ["Was,Art,Wo", "Absturz,Bug,Release", "Leer,Task,Content"],
+    ["Was", "Art", "Wo"],
+  ],
+  [
+    "a title over unknown headers",
+    ["Fehler,", "Was,Wer", "Absturz,Kim", "Leer,Kim"],
+    ["Was", "Wer"],
+  ],
+])(
+  "finds the header of a spreadsheet with %s",
+  (_description, lines, headers) => {
+    const table = parseTable(lines.join("\n"));
+
+    expect(table).toMatchObject({ headers, rows: { length: 2 } });
+  },
+);
+
+it("removes the apostrophe that Linear puts before a formula character", async () => {
+  const { issues } = await convertLines(
+    "ID,Team,Cycle Number,Title,Description",
+    "T-1,Tide,,'@mentions are lost,'- [ ] Reproduce",
+  );
+
+  expect(issues).toMatchObject([
+    { title: "@mentions are lost", body: "- [ ] Reproduce" },
+  ]);
+});
+
+it("keeps a spreadsheet's comment whole when it looks like Jira's", async () => {
+  const body = "20431; iPad only; still crashes";
+
+  const { issues } = await convertLines("Title,Comment", `Crash,${body}`);
+
+  expect(issues).toMatchObject([{ comments: [{ body }] }]);
+});
+
+it("names the project after the first row that has one", async () => {
+  const { projectName } = await convertLines(
+    LINEAR_HEADER,
+    ",,,,points",
+    "T-1,Tide,Crash,Todo",
+  );
+
+  expect(projectName).toBe("Tide");
+});
+
+it("applies each later export, also one that was made before the previous import", async () => {
+  const { importFile, readAll } = await createImportExportDevice();
+  const header = "ID,Title,Status,Updated\n";
+  await importFile("a.csv", `${header}T-1,Crash,Todo,2026-01-01`);
+  await importFile("a.csv", `${header}T-1,Crash,Doing,2026-02-01`);
+
+  await importFile("a.csv", `${header}T-1,Crash,Done,2026-03-01`);
+
+  expect(await readAll("item")).toMatchObject([{ status: "resolved" }]);
+});
+
 it("keeps a spreadsheet's own columns in the description", async () => {
   const { issues } = await convertLines(
     "Title,Notes,Device",

@@ -8,11 +8,13 @@ import { BottomBar, ScrollContent } from "../../components/Screen";
 import { Section } from "../../components/Section";
 import { useAction } from "../../hooks/useAction";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
+import { ArchiveTooLargeError } from "../../importExport/archive/zipWriter";
 import {
   exportProjects,
   type ExportResult,
 } from "../../importExport/exportProjects";
-import { useDatabase, useServices } from "../../state/contexts";
+import { MAX_ARCHIVE_BYTES } from "../../importExport/limits";
+import { useDatabase, useFormatters, useServices } from "../../state/contexts";
 import { useSyncEngine } from "../../state/SyncProvider";
 import { ExportSummary } from "./ExportSummary";
 import { Headline } from "./Headline";
@@ -51,6 +53,7 @@ export function ExportFlow({ projectId }: { projectId?: string }): ReactNode {
   const database = useDatabase();
   const engine = useSyncEngine();
   const getErrorMessage = useErrorMessage();
+  const { formatBytes } = useFormatters();
   const task = useTask();
   const [result, setResult] = useState<ExportResult>();
   const share = useAction(({ path }: ExportResult) =>
@@ -115,7 +118,13 @@ export function ExportFlow({ projectId }: { projectId?: string }): ReactNode {
             icon="triangle-exclamation"
             color="danger"
             title={t("data.export.failed")}
-            message={getErrorMessage(task.error)}
+            message={
+              task.error instanceof ArchiveTooLargeError
+                ? t("data.export.tooLarge", {
+                    limit: formatBytes(MAX_ARCHIVE_BYTES),
+                  })
+                : getErrorMessage(task.error)
+            }
           />
         )}
         <ExportContents />

@@ -14,6 +14,7 @@ import { ImportErrorNotice } from "./ImportErrorNotice";
 import { MappingStep } from "./MappingStep";
 import { PreviewStep } from "./PreviewStep";
 import { TaskProgress } from "./TaskProgress";
+import { UnsyncedNotice } from "./UnsyncedNotice";
 import { useImportFlow, type ImportFlow } from "./useImportFlow";
 
 function ImportStep({ flow }: { flow: ImportFlow }): ReactNode {
@@ -61,6 +62,7 @@ function ImportStep({ flow }: { flow: ImportFlow }): ReactNode {
         onConfirm={overwritesNewer =>
           flow.confirmImport(preview.batch, overwritesNewer)
         }>
+        {source.format === "fixfinch" && <UnsyncedNotice />}
         <ImportChoices session={session} flow={flow} />
       </PreviewStep>
     );

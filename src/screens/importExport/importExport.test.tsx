@@ -8,6 +8,8 @@ import {
 } from "../../../test/importExportDevice";
 import { insertItem, insertProject } from "../../../test/insertRecords";
 import { pressButton, renderApp } from "../../../test/renderApp";
+import { createSyncedPair } from "../../../test/sync/createSyncedPair";
+import { renderDevice } from "../../../test/sync/renderDevice";
 import { getAssetPath } from "../../database/assetFiles";
 import { writeRecords } from "../../database/writeRecords";
 import { PermissionDeniedError } from "../../platform/files";
@@ -85,6 +87,21 @@ describe("export", () => {
 });
 
 describe("import", () => {
+  it("warns when the sync before a restore fails", async () => {
+    const { server, deviceA } = await createSyncedPair();
+    const { services } = deviceA;
+    const archive = await (await createDeviceWithItem()).exportArchive();
+    services.pickers.pickFiles = async () => [
+      await createPickedFile(services.files, "backup.zip", archive),
+    ];
+    await renderDevice(deviceA, { name: "Import" });
+    server.isOffline = true;
+
+    await pressButton("Choose file");
+
+    expect(await screen.findByText("This device isn’t in sync")).toBeVisible();
+  });
+
   it("writes nothing before the preview is confirmed", async () => {
     const device = await createImportExportDevice();
 

@@ -6,8 +6,9 @@ import {
   startImportSession,
   type ImportSession,
 } from "../../importExport/importSession";
-import { createCheckpoint } from "../../importExport/task";
+import { createCheckpoint, waitUnlessAborted } from "../../importExport/task";
 import { useDatabase, useServices } from "../../state/contexts";
+import { useSyncEngine } from "../../state/SyncProvider";
 import { useTask, type Task } from "./useTask";
 
 export interface ImportFlow {
@@ -27,6 +28,7 @@ export interface ImportFlow {
 export function useImportFlow(): ImportFlow {
   const { files, pickers } = useServices();
   const dependencies = { database: useDatabase(), files };
+  const engine = useSyncEngine();
   const [session, setSession] = useState<ImportSession>();
   const [result, setResult] = useState<ImportResult>();
   const readTask = useTask();
@@ -50,7 +52,15 @@ export function useImportFlow(): ImportFlow {
         const [file] = await pickers.pickFiles({ allowsMultiple: false });
         if (file) {
           const checkpoint = createCheckpoint(options);
-          showSession(await startImportSession(dependencies, file, checkpoint));
+          const syncRecords = (): Promise<void> =>
+            waitUnlessAborted(engine.sync(), options.signal);
+          showSession(
+            await startImportSession(
+              { ...dependencies, syncRecords },
+              file,
+              checkpoint,
+            ),
+          );
         }
       }),
 
