@@ -3,6 +3,7 @@ import {
   expect,
   fillField,
   getVisibleText,
+  openSampleProject,
   openTab,
   pressButton,
   test,
@@ -44,6 +45,22 @@ test("takes the overview's wash from the chosen icon", async ({ page }) => {
   await expect(
     page.locator('[style*="linear-gradient(rgb(160, 0, 0)"]'),
   ).toBeVisible();
+});
+
+test("names the live version in the overview", async ({ page }) => {
+  await openSampleProject(page);
+  await expect(getVisibleText(page, /· 2\.3 live$/)).toBeVisible();
+});
+
+test("deletes a project from its editor", async ({ page }) => {
+  await page.goto("/");
+  await createProject(page, "Tide Log");
+  await pressButton(page, "More");
+  await pressButton(page, "Edit project");
+  await fillField(page, "Name", "Tide Log 2");
+  await pressButton(page, "Delete project");
+  await pressButton(page, "Delete");
+  await expect(getVisibleText(page, "No projects yet")).toBeVisible();
 });
 
 test("keeps the chosen appearance after a restart", async ({ page }) => {

@@ -1,26 +1,12 @@
-import { buildItemData } from "../domain/items";
-import type { AssetFile, RecordData } from "../domain/records";
+import { buildItemData, isUnresolved } from "../domain/items";
+import type { AssetFile, Item, RecordData } from "../domain/records";
+import { assertRecordExists } from "./assertRecordExists";
 import type { Database } from "./database";
 import { readRecord, readRecords } from "./readRecords";
-import {
-  RecordNotFoundError,
-  writeRecords,
-  type RecordWriter,
-} from "./writeRecords";
+import { writeRecords, type RecordWriter } from "./writeRecords";
 
 type ItemData = RecordData<"item">;
 export type ItemChanges = Partial<ItemData>;
-
-/** Without this check, a child of a record that sync has just deleted would be unreachable. */
-async function assertParentExists(
-  writer: RecordWriter,
-  type: "project" | "item",
-  id: string,
-): Promise<void> {
-  if (!(await readRecord(writer.handle, type, id))) {
-    throw new RecordNotFoundError(type, id);
-  }
-}
 
 async function createAttachments(
   writer: RecordWriter,
@@ -43,7 +29,7 @@ export function createItem(
   assets: AssetFile[],
 ): Promise<string> {
   return writeRecords(database, async writer => {
-    await assertParentExists(writer, "project", fields.projectId);
+    await assertRecordExists(writer, "project", fields.projectId);
     const release = fields.releaseId
       ? await readRecord(writer.handle, "release", fields.releaseId)
       : null;
@@ -61,31 +47,63 @@ export function createItem(
   });
 }
 
-/** Returns a function that restores the changed fields, and leaves later edits of other fields alone. */
+/** True when `changes` reopens an item that has shipped. */
+async function reopensShippedItem(
+  writer: RecordWriter,
+  item: Item,
+  { status }: ItemChanges,
+): Promise<boolean> {
+  if (
+    !status ||
+    !isUnresolved({ status }) ||
+    isUnresolved(item) ||
+    !item.releaseId
+  ) {
+    return false;
+  }
+  const release = await readRecord(writer.handle, "release", item.releaseId);
+  return release?.state === "released";
+}
+
+async function applyChanges(
+  writer: RecordWriter,
+  ids: string[],
+  changes: ItemChanges,
+): Promise<void> {
+  if (changes.projectId) {
+    await assertRecordExists(writer, "project", changes.projectId);
+  }
+  await writer.update("item", ids, changes);
+}
+
+/**
+ * A reopened item leaves the release that shipped it, so that its reviewers are not told of a fix.
+ * Returns a function that restores the changed fields, and leaves later edits of other fields alone.
+ */
 export async function updateItems(
   database: Database,
   ids: string[],
   changes: ItemChanges,
 ): Promise<() => Promise<void>> {
-  const previousItems = await writeRecords(database, async writer => {
-    if (changes.projectId) {
-      await assertParentExists(writer, "project", changes.projectId);
+  const previousFieldsById = new Map<string, ItemChanges>();
+  await writeRecords(database, async writer => {
+    for (const item of await readRecords(writer.handle, "item", ids)) {
+      const previousFields: ItemChanges = Object.fromEntries(
+        Object.entries(item).filter(([name]) => name in changes),
+      );
+      if (await reopensShippedItem(writer, item, changes)) {
+        previousFields.releaseId = item.releaseId;
+        await writer.update("item", [item.id], { releaseId: null });
+      }
+      previousFieldsById.set(item.id, previousFields);
     }
-    const records = await readRecords(writer.handle, "item", ids);
-    await writer.update("item", ids, changes);
-    return records;
+    await applyChanges(writer, ids, changes);
   });
+
   return () =>
     writeRecords(database, async writer => {
-      for (const item of previousItems) {
-        const previousFields = Object.entries(item).filter(
-          ([name]) => name in changes,
-        );
-        await writer.update(
-          "item",
-          [item.id],
-          Object.fromEntries(previousFields),
-        );
+      for (const [id, previousFields] of previousFieldsById) {
+        await applyChanges(writer, [id], previousFields);
       }
     });
 }
@@ -96,7 +114,7 @@ export function addAttachments(
   assets: AssetFile[],
 ): Promise<void> {
   return writeRecords(database, async writer => {
-    await assertParentExists(writer, "item", itemId);
+    await assertRecordExists(writer, "item", itemId);
     await createAttachments(writer, itemId, assets);
   });
 }
@@ -109,7 +127,7 @@ export function saveComment(
   commentId?: string,
 ): Promise<void> {
   return writeRecords(database, async writer => {
-    await assertParentExists(writer, "item", itemId);
+    await assertRecordExists(writer, "item", itemId);
     if (commentId && (await readRecord(writer.handle, "comment", commentId))) {
       await writer.update("comment", [commentId], { body });
     } else {

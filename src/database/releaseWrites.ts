@@ -1,18 +1,85 @@
-import { eq } from "drizzle-orm";
+import { and, eq, or, type SQL } from "drizzle-orm";
 import { FIELD_LIMITS } from "../api/generated/fieldLimits";
 import { generateChangelog, type ChangelogText } from "../domain/changelog";
 import { isUnresolved, type ItemSummary } from "../domain/items";
+import type { RecordData } from "../domain/records";
+import { buildReleaseData } from "../domain/releases";
+import { assertRecordExists } from "./assertRecordExists";
+import { IS_STAGED_ITEM, IS_UNRESOLVED_ITEM } from "./conditions";
 import type { Database } from "./database";
 import { readReleaseItems } from "./queries/releases";
 import { readRecord } from "./readRecords";
 import { items } from "./schema/tracker";
-import { RecordNotFoundError, writeRecords } from "./writeRecords";
+import {
+  RecordNotFoundError,
+  writeRecords,
+  type RecordWriter,
+} from "./writeRecords";
 
 /** What happens to staged items that are still open or in progress. */
 export type UnresolvedHandling = "ship" | "resolve" | "keep";
 
 function getIds(rows: Pick<ItemSummary, "id">[]): string[] {
   return rows.map(row => row.id);
+}
+
+async function unassignItems(
+  writer: RecordWriter,
+  releaseId: string,
+  condition?: SQL,
+): Promise<void> {
+  const assigned = await writer.handle
+    .select({ id: items.id })
+    .from(items)
+    .where(and(eq(items.releaseId, releaseId), condition));
+  await writer.update("item", getIds(assigned), { releaseId: null });
+}
+
+export type ReleaseFields = Pick<
+  RecordData<"release">,
+  "version" | "targetDate" | "state" | "notes"
+>;
+
+/** Returns the new release's id. */
+export function createRelease(
+  database: Database,
+  projectId: string,
+  fields: ReleaseFields,
+): Promise<string> {
+  return writeRecords(database, async writer => {
+    await assertRecordExists(writer, "project", projectId);
+    return writer.create(
+      "release",
+      buildReleaseData({
+        ...fields,
+        projectId,
+        releasedAt: fields.state === "released" ? writer.now : null,
+        createdAt: writer.now,
+      }),
+    );
+  });
+}
+
+/** Unlike `markReleased`, a change of state to released ships nothing: staged and unresolved items leave the release. */
+export function updateRelease(
+  database: Database,
+  releaseId: string,
+  changes: Partial<ReleaseFields>,
+): Promise<void> {
+  return writeRecords(database, async writer => {
+    const isReleased = changes.state === "released";
+    await writer.update("release", [releaseId], {
+      ...changes,
+      ...(changes.state && { releasedAt: isReleased ? writer.now : null }),
+    });
+    if (isReleased) {
+      await unassignItems(
+        writer,
+        releaseId,
+        or(IS_UNRESOLVED_ITEM, IS_STAGED_ITEM),
+      );
+    }
+  });
 }
 
 /** Ships the staged items with the release and stores its changelog, in one transaction. */
@@ -73,11 +140,7 @@ export function deleteRelease(
   releaseId: string,
 ): Promise<void> {
   return writeRecords(database, async writer => {
-    const assigned = await writer.handle
-      .select({ id: items.id })
-      .from(items)
-      .where(eq(items.releaseId, releaseId));
-    await writer.update("item", getIds(assigned), { releaseId: null });
+    await unassignItems(writer, releaseId);
     await writer.delete("release", [releaseId]);
   });
 }

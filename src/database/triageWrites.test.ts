@@ -135,3 +135,9 @@ it("syncs a dismissal to the other device's Inbox", async () => {
   await syncDevices(deviceA, deviceB);
   expect((await countInboxEntries(deviceB.database.reader)).all).toBe(1);
 });
+
+it("files no bug in a deleted project", async () => {
+  const { database, projectId, fileBug } = await createReview();
+  await writeRecords(database, writer => writer.delete("project", [projectId]));
+  await expect(fileBug()).rejects.toThrow(RecordNotFoundError);
+});

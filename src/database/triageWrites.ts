@@ -6,14 +6,11 @@ import {
 } from "../domain/feedback";
 import type { FeedbackItem } from "../domain/feedbackItem";
 import type { TriageEntry } from "../domain/records";
+import { assertRecordExists } from "./assertRecordExists";
 import type { Database } from "./database";
 import { readLinkedItem } from "./queries/feedbackLinks";
 import { readRecord } from "./readRecords";
-import {
-  RecordNotFoundError,
-  writeRecords,
-  type RecordWriter,
-} from "./writeRecords";
+import { writeRecords, type RecordWriter } from "./writeRecords";
 
 type TriageState = Pick<TriageEntry, "itemId" | "dismissedAt">;
 
@@ -26,6 +23,7 @@ async function putTriageState(
   { projectId, source, sourceRef }: FeedbackKey,
   changes: Partial<TriageState>,
 ): Promise<TriageState> {
+  await assertRecordExists(writer, "project", projectId);
   const key = { projectId, source, sourceRef };
   const id = getTriageEntryId(key);
   const entry = await readRecord(writer.handle, "triageEntry", id);
@@ -45,9 +43,8 @@ async function changeTriageState(
   changes: Partial<TriageState>,
 ): Promise<UndoTriage> {
   const previous = await writeRecords(database, async writer => {
-    const { itemId } = changes;
-    if (itemId && !(await readRecord(writer.handle, "item", itemId))) {
-      throw new RecordNotFoundError("item", itemId);
+    if (changes.itemId) {
+      await assertRecordExists(writer, "item", changes.itemId);
     }
     return putTriageState(writer, key, changes);
   });

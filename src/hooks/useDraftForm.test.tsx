@@ -10,7 +10,7 @@ const schema = z.object({ title: z.string(), body: z.string() });
 async function renderEditedForm() {
   const services = createTestServices();
   const { result, rerender } = renderHook(
-    savedValues => useDraftForm({ draftName: "note", savedValues, schema }),
+    savedValues => useDraftForm({ draftName: "newItem", savedValues, schema }),
     {
       initialProps: { title: "Saved", body: "Saved" },
       wrapper: ({ children }) => (

@@ -9,10 +9,11 @@ import {
   type UseFormReturn,
 } from "react-hook-form";
 import type { ZodType } from "zod";
+import type { DraftName } from "../state/drafts";
 import { useDraft } from "./useStoredState";
 
 interface DraftFormOptions<Values> {
-  draftName: string;
+  draftName: DraftName;
   /** The record's current fields, or the defaults of a new one. */
   savedValues: Values;
   schema: ZodType<Values, Values>;

@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState } from "react";
 import { useServices } from "../state/contexts";
+import { getDraftKey, type DraftName } from "../state/drafts";
 
 /** State that outlives the screen and the app. Setting `undefined` returns to `defaultValue`. */
 export function useStoredState<Value>(
@@ -28,10 +29,10 @@ export function useStoredState<Value>(
   return [storedValue ?? defaultValue, setValue];
 }
 
-/** Unsaved input. Erasing the device's data removes every key with this prefix. */
+/** Unsaved input. Erasing the device's data removes it. */
 export function useDraft<Value>(
-  name: string,
+  name: DraftName,
   defaultValue: Value,
 ): [Value, (value: Value | undefined) => void] {
-  return useStoredState(`draft:${name}`, defaultValue);
+  return useStoredState(getDraftKey(name), defaultValue);
 }

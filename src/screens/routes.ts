@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { ItemKind } from "../domain/items";
+import type { ItemKind, ItemStatus } from "../domain/items";
 import type { AssetFile } from "../domain/records";
 import type { QueueEntry } from "../system/queueEntries";
 
@@ -19,13 +19,19 @@ declare global {
       Tabs: NavigatorScreenParams<TabRoutes> | undefined;
       ProjectOverview: ProjectParams;
       ProjectEditor: { projectId?: string };
-      ItemList: ProjectParams & { kind: ItemKind };
+      ItemList: ProjectParams & {
+        kind: ItemKind;
+        /** Replaces the remembered filters until the user changes one. */
+        status?: ItemStatus[];
+      };
       ItemDetail: { itemId: string };
       ItemComposer: {
         projectId?: string;
         kind?: ItemKind;
         title?: string;
         body?: string;
+        /** Opens the draft that `detachDrafts` stored under this id. */
+        draftId?: string;
       };
       ReleaseList: ProjectParams;
       ReleaseDetail: { releaseId: string };

@@ -8,8 +8,8 @@ import { Section } from "../../components/Section";
 import { readGroupReports } from "../../database/queries/betaGroups";
 import type { BetaGroup } from "../../domain/feedback";
 import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
+import { joinDetails } from "../../i18n/joinDetails";
 import { useFormatters } from "../../state/contexts";
-import { joinDetails } from "../inbox/joinDetails";
 import { describeBuild, describeDevice } from "./describeBeta";
 
 const INITIAL_COUNT = 5;

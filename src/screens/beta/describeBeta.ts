@@ -3,7 +3,7 @@ import { getDeviceName, getSystemName } from "../../domain/deviceNames";
 import type { BetaGroup } from "../../domain/feedback";
 import { extractTitle } from "../../domain/feedbackItem";
 import type { BetaFeedback } from "../../domain/records";
-import { joinDetails } from "../inbox/joinDetails";
+import { joinDetails } from "../../i18n/joinDetails";
 
 export function getReportTitle(t: TFunction, report: BetaFeedback): string {
   const { crashLocation: location, exceptionType, comment, kind } = report;

@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import type { RefreshControlProps } from "react-native";
 import { EmptyState, type EmptyStateProps } from "../../components/EmptyState";
-import { ListCell } from "../../components/ListCell";
 import { QueryView } from "../../components/QueryView";
+import { RecordList } from "../../components/RecordList";
 import { ScrollContent, useListPadding } from "../../components/Screen";
 import { getEntryKey, type FeedbackEntry } from "../../domain/feedbackEntry";
 import type { Project } from "../../domain/records";
@@ -70,16 +70,14 @@ export function FeedbackList({
             <EmptyState {...emptyState} />
           </ScrollContent>
         ) : (
-          <FlashList
+          <RecordList
             ref={listRef}
             data={entries}
             renderItem={renderEntry}
-            CellRendererComponent={ListCell}
             keyExtractor={getListKey}
             getItemType={entry => getEntryKey(entry).source}
             onEndReached={query.loadNextPage}
             onEndReachedThreshold={2}
-            maintainVisibleContentPosition={{ disabled: true }}
             refreshControl={refreshControl}
             contentContainerStyle={padding}
             ListHeaderComponent={header}

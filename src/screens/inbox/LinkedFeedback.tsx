@@ -11,12 +11,12 @@ import { Touchable } from "../../components/Touchable";
 import { readLinkedFeedback } from "../../database/queries/feedbackLinks";
 import type { FeedbackEntry } from "../../domain/feedbackEntry";
 import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
+import { joinDetails } from "../../i18n/joinDetails";
 import { getTerritoryName } from "../../i18n/territories";
 import { SPACING } from "../../theme/tokens";
 import { BetaKindBadge } from "../beta/BetaSummary";
 import { describeBeta, getReportTitle } from "../beta/describeBeta";
 import { getReviewTitle } from "../reviews/describeReview";
-import { joinDetails } from "./joinDetails";
 import { usePushEntry } from "./useEntrySelection";
 
 const COLLAPSED_COUNT = 3;

@@ -3,7 +3,7 @@ import type { StoreCategory } from "../../appStore/refresh";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { useRecord } from "../../hooks/useDatabaseQuery";
 import { useStoreRefresh } from "../../hooks/useStoreRefresh";
-import { joinDetails } from "./joinDetails";
+import { joinDetails } from "../../i18n/joinDetails";
 
 /** Names the project, and says when `category` was last refreshed. */
 export function ProjectFeedbackHeader({

@@ -4,8 +4,8 @@ import { AppText } from "../../components/AppText";
 import { ProjectIcon } from "../../components/ProjectIcon";
 import { Column, Row } from "../../components/Stack";
 import type { Project } from "../../domain/records";
+import { joinDetails } from "../../i18n/joinDetails";
 import { useFormatters } from "../../state/contexts";
-import { joinDetails } from "./joinDetails";
 
 interface SummaryLayoutProps {
   /** For a list that mixes projects. */

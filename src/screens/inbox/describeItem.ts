@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
 import type { LinkedItem } from "../../domain/feedback";
-import { joinDetails } from "./joinDetails";
+import { joinDetails } from "../../i18n/joinDetails";
 
 /** "Bug · In progress" */
 export function describeItem(t: TFunction, item: LinkedItem): string {

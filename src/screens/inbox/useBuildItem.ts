@@ -6,6 +6,7 @@ import {
   type FeedbackItem,
 } from "../../domain/feedbackItem";
 import type { ItemKind } from "../../domain/items";
+import { joinDetails } from "../../i18n/joinDetails";
 import { getTerritoryName } from "../../i18n/territories";
 import {
   describeBuild,
@@ -13,7 +14,6 @@ import {
   getReportTitle,
 } from "../beta/describeBeta";
 import { getReviewTitle } from "../reviews/describeReview";
-import { joinDetails } from "./joinDetails";
 
 /** Returns a function that builds an entry's item in the user's language. */
 export function useBuildItem(): (

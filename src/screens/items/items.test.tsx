@@ -1,5 +1,4 @@
 import {
-  act,
   fireEvent,
   screen,
   userEvent,
@@ -20,12 +19,12 @@ import {
   renderApp,
   type Route,
 } from "../../../test/renderApp";
+import { writeRemotely } from "../../../test/writeRemotely";
 import { ItemRowContent } from "../../components/ItemRow";
 import { MAX_ASSET_BYTES } from "../../database/assetFiles";
 import type { Database } from "../../database/database";
 import { readRecord } from "../../database/readRecords";
 import { attachments, comments, items } from "../../database/schema/tracker";
-import { writeRecords } from "../../database/writeRecords";
 import type { RecordData } from "../../domain/records";
 import { PermissionDeniedError } from "../../platform/files";
 
@@ -50,14 +49,6 @@ async function pressByRole(
   name: string | RegExp,
 ) {
   await userEvent.press(await screen.findByRole(role, { name }));
-}
-
-/** Commits through the running app's database, as sync does. */
-async function writeRemotely(operation: Parameters<typeof writeRecords>[1]) {
-  const [provider] = screen.UNSAFE_root.findAll(node => node.props.database);
-  await act(() =>
-    writeRecords(provider!.props.database as Database, operation),
-  );
 }
 
 function failWrites(database: Database) {
@@ -228,14 +219,11 @@ describe("composer", () => {
     );
   });
 
-  it("preselects the project that was last saved into", async () => {
-    const { services, database, composer } = await createDeviceWithProject();
+  it("preselects the project that was last worked in", async () => {
+    const { services, database, projectId } = await createDeviceWithProject();
     await insertProject(database, { name: "Chord Atlas" });
-    await renderApp(services, composer);
-    await fillField("Title", "Crash on launch");
-    await pressButton("Save");
-    await screen.findByText("Bug added");
-    screen.unmount();
+    services.clock.advance(1000);
+    await insertItem(database, projectId);
     await renderApp(services, { name: "ItemComposer", params: {} });
     expect(await screen.findByLabelText("Project: Tide Log")).toBeOnTheScreen();
   });
@@ -333,6 +321,20 @@ describe("detail", () => {
     await pressByRole("radio", "Chord Atlas");
     await screen.findByText("Moved to Chord Atlas");
     expect(await readItem()).toMatchObject({ projectId, releaseId: null });
+  });
+
+  it("offers no released version for an unresolved item", async () => {
+    const { services, database, projectId, detail } =
+      await createDeviceWithItem();
+    await insertRelease(database, projectId, {
+      version: "2.3",
+      state: "released",
+    });
+    await insertRelease(database, projectId, { version: "2.4" });
+    await renderApp(services, detail);
+    await pressButton("Release");
+    await screen.findByRole("radio", { name: /^2\.4/ });
+    expect(screen.queryByRole("radio", { name: /^2\.3/ })).toBeNull();
   });
 
   it("converts the kind", async () => {

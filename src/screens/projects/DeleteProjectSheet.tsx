@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RowGroup } from "../../components/Card";
@@ -9,22 +10,24 @@ import { writeRecords } from "../../database/writeRecords";
 import type { Project } from "../../domain/records";
 import { useAction } from "../../hooks/useAction";
 import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
-import { useDatabase, useFormatters } from "../../state/contexts";
+import { useDatabase, useFormatters, useServices } from "../../state/contexts";
+import { removeDrafts } from "../../state/drafts";
 
 const CONTENT_NAMES = ["items", "releases", "comments", "attachments"] as const;
 
 export function DeleteProjectSheet({
   project,
-  onDeleted,
   onClose,
 }: {
   project: Project;
-  onDeleted(): void;
+
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const navigation = useNavigation();
   const database = useDatabase();
+  const { storage } = useServices();
   const { data: counts } = useDatabaseQuery({
     key: ["projectContents", project.id],
     dependsOn: ["item", "release", "comment", "attachment"],
@@ -34,7 +37,8 @@ export function DeleteProjectSheet({
     await writeRecords(database, writer =>
       writer.delete("project", [project.id]),
     );
-    onDeleted();
+    removeDrafts(storage, project.id);
+    navigation.dispatch(StackActions.popToTop());
     showToast({ message: t("projects.delete.done") });
   });
   const rows = CONTENT_NAMES.flatMap(name =>

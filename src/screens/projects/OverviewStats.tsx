@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Grid } from "../../components/Grid";
 import { STAT_CARD_MIN_WIDTH, StatCard } from "../../components/StatCard";
 import type { ProjectSummary } from "../../database/queries/projectSummaries";
+import { joinDetails } from "../../i18n/joinDetails";
 import { useFormatters } from "../../state/contexts";
 import { DownloadsStatCard } from "../storeOverview/DownloadsStatCard";
 import { RatingStatCard } from "../storeOverview/RatingStatCard";
@@ -20,12 +21,10 @@ export function OverviewStats({
   const projectId = project.id;
   const releaseCaption =
     nextRelease &&
-    [
+    joinDetails(
       t("projects.overview.stagedFor", { version: nextRelease.version }),
       nextRelease.targetDate && formatCountdown(nextRelease.targetDate),
-    ]
-      .filter(Boolean)
-      .join(" · ");
+    );
 
   return (
     <Grid minColumnWidth={STAT_CARD_MIN_WIDTH} maxColumnCount={4}>

@@ -11,6 +11,7 @@ import { Column, Row } from "../../components/Stack";
 import type { ProjectSummary } from "../../database/queries/projectSummaries";
 import { useFormatters } from "../../state/contexts";
 import { SPACING } from "../../theme/tokens";
+import { useTargetDateText } from "../releases/useTargetDateText";
 import { DownloadsSparkline } from "../storeOverview/DownloadsSparkline";
 import { RatingTile } from "../storeOverview/RatingTile";
 import { describeProject } from "./describeProject";
@@ -21,7 +22,7 @@ function NextReleaseLine({
   release: ProjectSummary["nextRelease"];
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatCountdown } = useFormatters();
+  const targetDateText = useTargetDateText(release?.targetDate ?? null);
   if (!release) {
     return (
       <AppText variant="label" color="textMuted">
@@ -29,7 +30,7 @@ function NextReleaseLine({
       </AppText>
     );
   }
-  const { version, targetDate, resolvedCount, itemCount } = release;
+  const { version, resolvedCount, itemCount } = release;
   return (
     <Column gap="sm">
       <Row wraps style={styles.releaseLine}>
@@ -37,9 +38,7 @@ function NextReleaseLine({
           {t("projects.next", { version })}
         </AppText>
         <AppText variant="label" color="textMuted">
-          {targetDate
-            ? `${formatDate(targetDate)} · ${formatCountdown(targetDate)}`
-            : t("releases.noDate")}
+          {targetDateText}
         </AppText>
       </Row>
       <ProgressBar fraction={resolvedCount / itemCount} />

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { Chip, ChipGroup } from "../../components/Chip";
 import { DraftNotice } from "../../components/DraftNotice";
-import { QueryView } from "../../components/QueryView";
 import { Screen, ScrollContent } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { Section } from "../../components/Section";
@@ -17,8 +16,10 @@ import { useAction } from "../../hooks/useAction";
 import { useRecord } from "../../hooks/useDatabaseQuery";
 import { useDraftForm } from "../../hooks/useDraftForm";
 import { useDatabase } from "../../state/contexts";
+import { EditorQueryView } from "../drafts/EditorQueryView";
 import type { ScreenProps } from "../routes";
 import { StoreAppField } from "../storeConnection/StoreAppField";
+import { DeleteProjectRow } from "./DeleteProjectRow";
 import { IconField } from "./IconField";
 import {
   createProjectFormSchema,
@@ -36,7 +37,7 @@ function ProjectForm({ project, onSaved }: ProjectFormProps): ReactNode {
   const database = useDatabase();
   const { form, hasChanges, pickChanges, clearDraft, discardDraft } =
     useDraftForm({
-      draftName: `project:${project?.id ?? "new"}`,
+      draftName: project ? `project:${project.id}` : "newProject",
       savedValues: getProjectFormValues(project),
       schema: createProjectFormSchema(t),
     });
@@ -121,6 +122,7 @@ function ProjectForm({ project, onSaved }: ProjectFormProps): ReactNode {
             form.setValue("name", values.name || (app?.name ?? ""));
           }}
         />
+        {project && <DeleteProjectRow project={project} />}
       </ScrollContent>
     </>
   );
@@ -135,9 +137,15 @@ function ExistingProjectForm({
 }): ReactNode {
   const query = useRecord("project", projectId);
   return (
-    <QueryView query={query} skeleton={[44, 64, 74, 74]}>
-      {project => <ProjectForm project={project} onSaved={onSaved} />}
-    </QueryView>
+    <>
+      {!query.data && <ScreenHeader leading="close" />}
+      <EditorQueryView
+        ownerId={projectId}
+        query={query}
+        skeleton={[64, 74, 74]}>
+        {project => <ProjectForm project={project} onSaved={onSaved} />}
+      </EditorQueryView>
+    </>
   );
 }
 

@@ -1,16 +1,13 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { AppText } from "../../components/AppText";
 import { IconButton } from "../../components/Button";
 import { OverWashContext } from "../../components/Card";
 import { Grid } from "../../components/Grid";
-import { ProjectIcon } from "../../components/ProjectIcon";
 import { QueryView } from "../../components/QueryView";
 import { Screen, ScrollContent } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { MenuSheet } from "../../components/sheets/MenuSheet";
-import { Column, Row } from "../../components/Stack";
 import {
   readProjectSummary,
   SUMMARY_RECORD_TYPES,
@@ -20,7 +17,6 @@ import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
 import { useLayout } from "../../hooks/useLayout";
 import { useSyncRefreshControl } from "../../hooks/useSyncRefreshControl";
 import { useServices } from "../../state/contexts";
-import { SPACING } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";
 import { getWashGradient } from "../../theme/wash";
 import type { ScreenProps } from "../routes";
@@ -28,26 +24,17 @@ import { DownloadsChartCard } from "../storeOverview/DownloadsChartCard";
 import { StoreSection } from "../storeOverview/StoreSection";
 import { RecoveredEditsNotice } from "../sync/RecoveredEditsNotice";
 import { DeleteProjectSheet } from "./DeleteProjectSheet";
-import { describeProject } from "./describeProject";
 import { OverviewStats } from "./OverviewStats";
+import { ProjectIdentity } from "./ProjectIdentity";
 import { TrackerSection } from "./TrackerSection";
 
 function Overview({ summary }: { summary: ProjectSummary }): ReactNode {
-  const { t } = useTranslation();
   const { isWide } = useLayout();
   const { project } = summary;
-  const description = describeProject(t, project);
+
   return (
     <ScrollContent isFullWidth refreshControl={useSyncRefreshControl()}>
-      <Row gap="lg" style={styles.identity}>
-        <ProjectIcon project={project} size={64} />
-        <Column grows>
-          <AppText role="heading" variant="display" numberOfLines={3}>
-            {project.name}
-          </AppText>
-          {!!description && <AppText variant="label">{description}</AppText>}
-        </Column>
-      </Row>
+      <ProjectIdentity project={project} />
       <RecoveredEditsNotice recordId={project.id} />
       <OverviewStats summary={summary} />
       <Grid minColumnWidth={300} maxColumnCount={3}>
@@ -140,11 +127,7 @@ export function ProjectOverviewScreen({
         />
       )}
       {project && openSheet === "delete" && (
-        <DeleteProjectSheet
-          project={project}
-          onDeleted={navigation.popToTop}
-          onClose={closeSheet}
-        />
+        <DeleteProjectSheet project={project} onClose={closeSheet} />
       )}
     </Screen>
   );
@@ -152,5 +135,4 @@ export function ProjectOverviewScreen({
 
 const styles = StyleSheet.create({
   wash: { position: "absolute", top: 0, left: 0, right: 0, height: 560 },
-  identity: { marginBottom: SPACING.xs },
 });

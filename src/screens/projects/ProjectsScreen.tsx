@@ -14,6 +14,7 @@ import {
 } from "../../database/queries/projectSummaries";
 import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
 import { useSyncRefreshControl } from "../../hooks/useSyncRefreshControl";
+import { OrphanedDraftNotice } from "../drafts/OrphanedDraftNotice";
 import { SyncBanner } from "../sync/SyncBanner";
 import { ProjectCard } from "./ProjectCard";
 
@@ -48,6 +49,7 @@ export function ProjectsScreen(): ReactNode {
               />
             )}
             <SyncBanner />
+            <OrphanedDraftNotice />
             {summaries.length === 0 ? (
               <EmptyState
                 icon="rocket"

@@ -9,6 +9,7 @@ import { Column } from "../../components/Stack";
 import type { ProjectSummary } from "../../database/queries/projectSummaries";
 import { ITEM_KINDS } from "../../domain/items";
 import { useLayout } from "../../hooks/useLayout";
+import { joinDetails } from "../../i18n/joinDetails";
 import { useFormatters } from "../../state/contexts";
 import { ReleaseCard } from "../releases/ReleaseCard";
 
@@ -24,12 +25,10 @@ export function TrackerSection({
   const projectId = project.id;
   const releaseValue =
     nextRelease &&
-    [
+    joinDetails(
       nextRelease.version,
       nextRelease.targetDate && formatDate(nextRelease.targetDate),
-    ]
-      .filter(Boolean)
-      .join(" · ");
+    );
 
   const rows = (
     <RowGroup>

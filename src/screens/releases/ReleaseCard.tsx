@@ -9,6 +9,7 @@ import { SyncStateBadge } from "../../components/SyncStateBadge";
 import type { ReleaseProgress } from "../../database/queries/releases";
 import type { Release } from "../../domain/records";
 import { useFormatters } from "../../state/contexts";
+import { useTargetDateText } from "./useTargetDateText";
 
 const STATE_COLORS = {
   planned: "accentSecondary",
@@ -37,17 +38,16 @@ export function ReleaseCard({
   onPress,
 }: ReleaseCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatCountdown } = useFormatters();
+  const { formatDate } = useFormatters();
   const { targetDate, releasedAt, itemCount, resolvedCount } = release;
+  const targetDateText = useTargetDateText(targetDate);
   const isReleased = release.state === "released";
 
   function describeDate(): string {
     if (isReleased) {
       return releasedAt ? formatDate(releasedAt) : t("releases.noDate");
     }
-    return targetDate
-      ? `${formatDate(targetDate)} · ${formatCountdown(targetDate)}`
-      : t("releases.noDate");
+    return targetDateText;
   }
 
   function describeItems(): string {

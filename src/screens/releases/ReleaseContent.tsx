@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GroupedCell, GroupHeader } from "../../components/Card";
 import { ItemRow } from "../../components/ItemRow";
+import { RecordList } from "../../components/RecordList";
 import { ReadableColumn } from "../../components/Screen";
 import { Column } from "../../components/Stack";
 import type { ReleaseDetails } from "../../database/queries/releases";
@@ -79,12 +79,11 @@ export function ReleaseContent({
 
   return (
     <ReadableColumn>
-      <FlashList
+      <RecordList
         data={entries}
         renderItem={renderEntry}
         keyExtractor={entry => ("title" in entry ? entry.title : entry.item.id)}
         getItemType={entry => ("title" in entry ? "header" : "item")}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <Column gap="md">

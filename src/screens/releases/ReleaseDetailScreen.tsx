@@ -10,7 +10,8 @@ import { MenuSheet } from "../../components/sheets/MenuSheet";
 import { deleteRelease } from "../../database/releaseWrites";
 import { useAction } from "../../hooks/useAction";
 import { useRecord } from "../../hooks/useDatabaseQuery";
-import { useDatabase } from "../../state/contexts";
+import { useDatabase, useServices } from "../../state/contexts";
+import { removeDrafts } from "../../state/drafts";
 import type { ScreenProps } from "../routes";
 import { ChangelogSheet } from "./ChangelogSheet";
 import { MarkReleasedSheet } from "./MarkReleasedSheet";
@@ -27,6 +28,7 @@ export function ReleaseDetail({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const database = useDatabase();
+  const { storage } = useServices();
   const query = useReleaseDetails(releaseId);
   const { data: project } = useRecord(
     "project",
@@ -38,6 +40,7 @@ export function ReleaseDetail({
   const closeSheet = (): void => setOpenSheet(undefined);
   const removeRelease = useAction(async () => {
     await deleteRelease(database, releaseId);
+    removeDrafts(storage, releaseId);
     if (!isBesideList) {
       navigation.goBack();
     }

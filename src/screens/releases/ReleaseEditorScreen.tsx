@@ -1,81 +1,68 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { DraftNotice } from "../../components/DraftNotice";
-import { QueryView } from "../../components/QueryView";
 import { Screen, ScrollContent } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { Section } from "../../components/Section";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { FormTextField } from "../../components/TextField";
 import { readReleases } from "../../database/queries/releases";
-import { writeRecords } from "../../database/writeRecords";
+import { readRecord } from "../../database/readRecords";
+import {
+  createRelease,
+  updateRelease,
+  type ReleaseFields,
+} from "../../database/releaseWrites";
 import type { Release } from "../../domain/records";
-import { buildReleaseData, RELEASE_STATES } from "../../domain/releases";
+import { RELEASE_STATES } from "../../domain/releases";
 import { useAction } from "../../hooks/useAction";
 import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
 import { useDraftForm } from "../../hooks/useDraftForm";
 import { useDatabase } from "../../state/contexts";
+import { EditorQueryView } from "../drafts/EditorQueryView";
 import type { ScreenProps } from "../routes";
-import {
-  createReleaseFormSchema,
-  getReleaseFormValues,
-  type ReleaseFormValues,
-} from "./releaseForm";
+import { createReleaseFormSchema, getReleaseFormValues } from "./releaseForm";
 import { TargetDateField } from "./TargetDateField";
 
 interface ReleaseFormProps {
   projectId: string;
   release?: Release;
   projectReleases: Release[];
-  onSaved(releaseId: string): void;
 }
 
 function ReleaseForm({
   projectId,
   release,
   projectReleases,
-  onSaved,
 }: ReleaseFormProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const database = useDatabase();
   const takenVersions = projectReleases
     .map(other => other.version)
     .filter(version => version !== release?.version);
   const { form, hasChanges, pickChanges, clearDraft, discardDraft } =
     useDraftForm({
-      draftName: release ? `release:${release.id}` : `release:new:${projectId}`,
+      draftName: release ? `release:${release.id}` : `newRelease:${projectId}`,
       savedValues: getReleaseFormValues(release),
       schema: createReleaseFormSchema(t, takenVersions),
     });
   const { targetDate, state } = form.watch();
 
   const saveRelease = useAction(
-    async (values: ReleaseFormValues) => {
-      const releaseId = await writeRecords(database, async writer => {
-        const changes = pickChanges(values);
-        const fields = changes.state
-          ? {
-              ...changes,
-              releasedAt: changes.state === "released" ? writer.now : null,
-            }
-          : changes;
-        if (!release) {
-          return writer.create(
-            "release",
-            buildReleaseData({
-              ...values,
-              ...fields,
-              projectId,
-              createdAt: writer.now,
-            }),
-          );
-        }
-        await writer.update("release", [release.id], fields);
-        return release.id;
-      });
+    async (values: ReleaseFields) => {
+      if (release) {
+        await updateRelease(database, release.id, pickChanges(values));
+        navigation.goBack();
+      } else {
+        const releaseId = await createRelease(database, projectId, values);
+        navigation.dispatch(
+          StackActions.replace("ReleaseDetail", { releaseId }),
+        );
+      }
       clearDraft();
-      onSaved(releaseId);
     },
     { runsOnce: true },
   );
@@ -136,31 +123,31 @@ function ReleaseForm({
 }
 
 export function ReleaseEditorScreen({
-  navigation,
   route,
 }: ScreenProps<"ReleaseEditor">): ReactNode {
   const { projectId, releaseId } = route.params;
   const query = useDatabaseQuery({
     key: ["releaseEditor", projectId, releaseId],
-    dependsOn: ["release"],
+    dependsOn: ["project", "release"],
     async read(handle) {
       const projectReleases = await readReleases(handle, projectId);
       const release = projectReleases.find(({ id }) => id === releaseId);
-      return releaseId && !release ? null : { release, projectReleases };
+      const owner = releaseId
+        ? release
+        : await readRecord(handle, "project", projectId);
+      return owner ? { release, projectReleases } : null;
     },
   });
-  const leaveEditor = (savedId: string): void =>
-    releaseId
-      ? navigation.goBack()
-      : navigation.replace("ReleaseDetail", { releaseId: savedId });
 
   return (
     <Screen>
-      <QueryView query={query} skeleton={[44, 74, 74, 74]}>
-        {data => (
-          <ReleaseForm projectId={projectId} {...data} onSaved={leaveEditor} />
-        )}
-      </QueryView>
+      {!query.data && <ScreenHeader leading="close" />}
+      <EditorQueryView
+        ownerId={releaseId ?? projectId}
+        query={query}
+        skeleton={[74, 74, 74]}>
+        {data => <ReleaseForm projectId={projectId} {...data} />}
+      </EditorQueryView>
     </Screen>
   );
 }

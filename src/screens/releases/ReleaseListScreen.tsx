@@ -78,7 +78,9 @@ export function ReleaseListScreen({
     return (
       <Screen>
         {header}
-        <QueryView query={query} skeleton={[104, 104, 88]}>
+        <QueryView
+          query={project === null ? { ...query, data: null } : query}
+          skeleton={[104, 104, 88]}>
           {() => (
             <EmptyState
               icon="rocket"

@@ -1,6 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "../../components/AppText";
+import { IconButton } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Markdown } from "../../components/markdown/Markdown";
 import { MetricTile, MetricTileRow } from "../../components/MetricTile";
@@ -40,6 +42,7 @@ export function ReleaseSummaryCard({
   details: ReleaseDetails;
 }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatDate, formatNumber } = useFormatters();
   const describeDate = (date: string | null): string =>
     date ? formatDate(date) : t("releases.noDate");
@@ -51,6 +54,16 @@ export function ReleaseSummaryCard({
         </AppText>
         <SyncStateBadge syncState={release.syncState} />
         <ReleaseStateBadge state={release.state} />
+        <IconButton
+          icon="pen"
+          label={t("releases.detail.edit")}
+          onPress={() =>
+            navigation.navigate("ReleaseEditor", {
+              projectId: release.projectId,
+              releaseId: release.id,
+            })
+          }
+        />
       </Row>
       {release.state === "released" ? (
         <MetricTileRow>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "../../components/Notice";
 import type { ReleaseDetails } from "../../database/queries/releases";
 import { writeRecords } from "../../database/writeRecords";
-import { isUnresolved } from "../../domain/items";
+import { isUnresolved, UNRESOLVED_STATUSES } from "../../domain/items";
 import { useAction } from "../../hooks/useAction";
 import { useDatabase } from "../../state/contexts";
 
@@ -55,6 +55,7 @@ export function StagingNotice({
             navigation.navigate("ItemList", {
               projectId: release.projectId,
               kind: "bug",
+              status: [...UNRESOLVED_STATUSES, "resolved"],
             }),
         }}
       />

@@ -1,18 +1,14 @@
 import type { TFunction } from "i18next";
 import { z } from "zod";
 import { FIELD_LIMITS } from "../../api/generated/fieldLimits";
+import type { ReleaseFields } from "../../database/releaseWrites";
 import type { Release } from "../../domain/records";
 import { RELEASE_STATES } from "../../domain/releases";
 import { createTextSchema } from "../createTextSchema";
 
-export type ReleaseFormValues = Pick<
-  Release,
-  "version" | "targetDate" | "state" | "notes"
->;
-
 export function getReleaseFormValues(
   release: Release | undefined,
-): ReleaseFormValues {
+): ReleaseFields {
   return {
     version: release?.version ?? "",
     targetDate: release?.targetDate ?? null,
@@ -24,7 +20,7 @@ export function getReleaseFormValues(
 export function createReleaseFormSchema(
   t: TFunction,
   takenVersions: string[],
-): z.ZodType<ReleaseFormValues, ReleaseFormValues> {
+): z.ZodType<ReleaseFields, ReleaseFields> {
   const limits = FIELD_LIMITS.ReleaseData;
   return z.object({
     version: createTextSchema(t, limits.version)

@@ -10,6 +10,7 @@ import {
   pressButton,
   renderApp,
 } from "../../../test/renderApp";
+import { writeRemotely } from "../../../test/writeRemotely";
 import { readRecord } from "../../database/readRecords";
 
 async function setUpRelease(releaseFields = {}) {
@@ -85,5 +86,43 @@ it("says so when the release is gone", async () => {
     name: "ReleaseDetail",
     params: { releaseId: "missing" },
   });
+  expect(await screen.findByText("No longer here")).toBeOnTheScreen();
+});
+
+it("opens the editor from the summary card", async () => {
+  await openRelease();
+  await pressButton("Edit release");
+  expect(await screen.findByLabelText("Version")).toHaveDisplayValue("2.4");
+});
+
+it("lists resolved items when browsing for something to stage", async () => {
+  const { services, database } = await createTestDevice();
+  const projectId = await insertProject(database);
+  const releaseId = await insertRelease(database, projectId);
+  await insertItem(database, projectId, { status: "resolved" });
+  await renderApp(services, { name: "ReleaseDetail", params: { releaseId } });
+  await pressButton("Browse");
+  expect(await screen.findByText("Crash on launch")).toBeOnTheScreen();
+});
+
+it("ships no unresolved item when the editor records the state", async () => {
+  const { services, database, projectId, releaseId } = await setUpRelease();
+  const itemId = await insertItem(database, projectId, { releaseId });
+  await renderApp(services, {
+    name: "ReleaseEditor",
+    params: { projectId, releaseId },
+  });
+  await userEvent.press(await screen.findByRole("tab", { name: "Released" }));
+  await pressButton("Save");
+  await screen.findByRole("button", { name: "New project" });
+  expect(await readRecord(database.reader, "item", itemId)).toMatchObject({
+    releaseId: null,
+  });
+});
+
+it("offers no new release in a deleted project", async () => {
+  const { services, projectId } = await setUpRelease();
+  await renderApp(services, { name: "ReleaseList", params: { projectId } });
+  await writeRemotely(writer => writer.delete("project", [projectId]));
   expect(await screen.findByText("No longer here")).toBeOnTheScreen();
 });

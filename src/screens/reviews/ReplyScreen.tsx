@@ -5,11 +5,11 @@ import { MAX_REPLY_LENGTH } from "../../appStore/replies";
 import { Button } from "../../components/Button";
 import { DraftNotice } from "../../components/DraftNotice";
 import { Notice } from "../../components/Notice";
-import { QueryView } from "../../components/QueryView";
 import { Screen, ScrollContent } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import type { ReviewEntry } from "../../domain/feedbackEntry";
 import { useStoreConnection } from "../../hooks/useStoreConnection";
+import { EditorQueryView } from "../drafts/EditorQueryView";
 import { CountedTextField } from "../inbox/CountedTextField";
 import type { ScreenProps } from "../routes";
 import { describeFix } from "./describeReview";
@@ -103,9 +103,12 @@ export function ReplyScreen({ route }: ScreenProps<"ReviewReply">): ReactNode {
       {!query.data && (
         <ScreenHeader leading="close" title={t("reviews.reply.action")} />
       )}
-      <QueryView query={query} skeleton={[200, 120]}>
+      <EditorQueryView
+        ownerId={route.params.reviewId}
+        query={query}
+        skeleton={[200, 120]}>
         {entry => <ReplyEditor key={entry.id} initialEntry={entry} />}
-      </QueryView>
+      </EditorQueryView>
     </Screen>
   );
 }

@@ -6,10 +6,10 @@ import { Card } from "../../components/Card";
 import { Row } from "../../components/Stack";
 import { Stars } from "../../components/Stars";
 import type { Review } from "../../domain/records";
+import { joinDetails } from "../../i18n/joinDetails";
 import { getTerritoryName } from "../../i18n/territories";
 import { useFormatters } from "../../state/contexts";
 import { SPACING } from "../../theme/tokens";
-import { joinDetails } from "../inbox/joinDetails";
 
 /** The whole review. Its text is selectable, so that the system can translate it. */
 export function ReviewText({

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AssetGallery } from "../../../components/assets/AssetGallery";
 import { Button } from "../../../components/Button";
@@ -16,12 +16,12 @@ import { ITEM_KINDS } from "../../../domain/items";
 import type { Project } from "../../../domain/records";
 import { useAction } from "../../../hooks/useAction";
 import { useErrorMessage } from "../../../hooks/useErrorMessage";
-import { useStoredState } from "../../../hooks/useStoredState";
+import { useProjectsByLastUse } from "../../../hooks/useProjects";
 import { useDatabase } from "../../../state/contexts";
 import type { ScreenProps } from "../../routes";
 import { SimilarItems } from "../../search/SimilarItems";
 import { ItemTextFields } from "../fields/ItemTextFields";
-import { ProjectSheet, useProjects } from "../fields/ProjectSheet";
+import { ProjectSheet } from "../fields/ProjectSheet";
 import { PropertyChip } from "../fields/PropertyChip";
 import { ComposerToolbar } from "./ComposerToolbar";
 import { ProjectNotice } from "./ProjectNotice";
@@ -43,11 +43,9 @@ function ItemComposer({
   const navigation = useNavigation();
   const database = useDatabase();
   const getErrorMessage = useErrorMessage();
-  const [lastProjectId, setLastProjectId] = useStoredState("lastProjectId", "");
-  const defaultProject =
-    projects.find(({ id }) => id === lastProjectId) ?? projects[0];
+
   const { form, values, setValues, hasChanges, clearDraft, discardDraft } =
-    useComposerForm(params, defaultProject?.id ?? "");
+    useComposerForm(params, projects[0]?.id ?? "");
   const project = projects.find(({ id }) => id === values.projectId);
   const [saveError, setSaveError] = useState<string>();
 
@@ -55,7 +53,7 @@ function ItemComposer({
     async ({ assets, ...fields }: ComposerValues) => {
       const itemId = await createItem(database, fields, assets);
       clearDraft();
-      setLastProjectId(fields.projectId);
+
       navigation.goBack();
       showToast({
         message: t(`items.composer.saved.${fields.kind}`),
@@ -69,12 +67,13 @@ function ItemComposer({
     { runsOnce: true, onError: error => setSaveError(getErrorMessage(error)) },
   );
 
-  function closeComposer(): void {
-    if (!values.title && !values.body && values.assets.length === 0) {
-      clearDraft();
-    }
-    navigation.goBack();
-  }
+  // Properties alone are not worth a draft. A listener also covers the system's back button and gesture.
+  const isBlank = !values.title && !values.body && values.assets.length === 0;
+  useEffect(
+    () =>
+      isBlank ? navigation.addListener("beforeRemove", clearDraft) : undefined,
+    [clearDraft, isBlank, navigation],
+  );
 
   const projectChip = (
     <PropertyChip
@@ -97,10 +96,7 @@ function ItemComposer({
 
   return (
     <>
-      <ScreenHeader
-        leading="close"
-        title={projectChip}
-        onLeadingPress={closeComposer}>
+      <ScreenHeader leading="close" title={projectChip}>
         <Button
           isCompact
           label={t("common.save")}
@@ -165,7 +161,7 @@ export function ItemComposerScreen({
 }: ScreenProps<"ItemComposer">): ReactNode {
   // A link without a query string has no params.
   const params = route.params ?? {};
-  const query = useProjects();
+  const query = useProjectsByLastUse();
   return (
     <Screen>
       {!query.data && <ScreenHeader leading="close" />}

@@ -5,6 +5,7 @@ import type { ZodType } from "zod";
 import { buildItemData } from "../../../domain/items";
 import type { AssetFile, RecordData } from "../../../domain/records";
 import { useDraftForm, type DraftForm } from "../../../hooks/useDraftForm";
+import type { DraftName } from "../../../state/drafts";
 import type { Routes } from "../../routes";
 import { createItemTextSchema } from "../fields/itemTextSchema";
 
@@ -18,12 +19,22 @@ interface ComposerForm extends DraftForm<ComposerValues> {
 
 /** Each project and each prefilled text has its own draft, so that neither replaces what was typed for another. */
 export function getDraftName({
-  projectId = "",
-  title = "",
-  body = "",
-}: ComposerParams): string {
-  const prefill = JSON.stringify([projectId, title, body]);
-  return `newItem:${createNameBasedUuid(prefill, createNameBasedUuid.URL)}`;
+  projectId,
+  title,
+  body,
+  draftId,
+}: ComposerParams): DraftName {
+  if (draftId) {
+    return `detachedItem:${draftId}`;
+  }
+  if (title || body) {
+    const prefill = JSON.stringify([projectId, title, body]);
+    return `detachedItem:${createNameBasedUuid(
+      prefill,
+      createNameBasedUuid.URL,
+    )}`;
+  }
+  return projectId ? `newItem:${projectId}` : "newItem";
 }
 
 export function useComposerForm(

@@ -6,9 +6,9 @@ import { QueryView } from "../../../components/QueryView";
 import { Column } from "../../../components/Stack";
 import { readCommentThread } from "../../../database/queries/itemContents";
 import { useDatabaseQuery } from "../../../hooks/useDatabaseQuery";
+import { useDraft } from "../../../hooks/useStoredState";
 import { CommentCard } from "./CommentCard";
 import { CommentEditor } from "./CommentEditor";
-import { useCommentEditDrafts } from "./itemDrafts";
 import { NewCommentBox } from "./NewCommentBox";
 
 const COMMENT_PAGE_SIZE = 20;
@@ -22,7 +22,11 @@ export function CommentSection({ itemId }: { itemId: string }): ReactNode {
     keepsPreviousData: true,
     read: handle => readCommentThread(handle, itemId, limit),
   });
-  const [edits, setEdits] = useCommentEditDrafts(itemId);
+  // The text of each comment that is being edited, by comment id.
+  const [edits, setEdits] = useDraft<Record<string, string>>(
+    `commentEdits:${itemId}`,
+    {},
+  );
   const [focusedId, setFocusedId] = useState<string>();
 
   function setEdit(commentId: string, body: string | undefined): void {

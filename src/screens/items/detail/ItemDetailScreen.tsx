@@ -1,17 +1,17 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { QueryView } from "../../../components/QueryView";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import type { Item } from "../../../domain/records";
 import { useRecord } from "../../../hooks/useDatabaseQuery";
+import { useServices } from "../../../state/contexts";
+import { hasDraft, removeDrafts } from "../../../state/drafts";
+import { EditorQueryView } from "../../drafts/EditorQueryView";
 import type { ScreenProps } from "../../routes";
 import type { ItemText } from "../fields/itemTextSchema";
 import { ItemContent } from "./ItemContent";
-import { useUnsavedText } from "./itemDrafts";
 import { ItemMenu } from "./ItemMenu";
 import { ItemTextEditor } from "./ItemTextEditor";
-import { UnsavedTextView } from "./UnsavedTextView";
 
 export function ItemDetail({
   itemId,
@@ -23,6 +23,7 @@ export function ItemDetail({
   onDeleted(): void;
 }): ReactNode {
   const { t } = useTranslation();
+  const { storage } = useServices();
   const query = useRecord("item", itemId);
   const item = query.data;
   const [lastItem, setLastItem] = useState<Item>();
@@ -30,11 +31,11 @@ export function ItemDetail({
     setLastItem(item);
   }
   const { data: project } = useRecord("project", lastItem?.projectId ?? "");
-  const { text, hasTextDraft, clearDrafts } = useUnsavedText(itemId);
+
   // A stored draft reopens the editor, without raising the keyboard.
   const [editor, setEditor] = useState<
     { autoFocus?: keyof ItemText } | undefined
-  >(hasTextDraft ? {} : undefined);
+  >(hasDraft(storage, `item:${itemId}`) ? {} : undefined);
 
   return (
     <>
@@ -47,32 +48,32 @@ export function ItemDetail({
             item={item}
             onEdit={() => setEditor({ autoFocus: "body" })}
             onDeleted={() => {
-              clearDrafts();
+              removeDrafts(storage, itemId);
               onDeleted();
             }}
           />
         )}
       </ScreenHeader>
-      {item === null && (text.title || text.body) ? (
-        <UnsavedTextView text={text} deletedItem={lastItem} />
-      ) : (
-        <QueryView query={query} skeleton={[56, 80, 160]}>
-          {loadedItem =>
-            editor ? (
-              <ItemTextEditor
-                item={loadedItem}
-                autoFocus={editor.autoFocus}
-                onClose={() => setEditor(undefined)}
-              />
-            ) : (
-              <ItemContent
-                item={loadedItem}
-                onEdit={autoFocus => setEditor({ autoFocus })}
-              />
-            )
-          }
-        </QueryView>
-      )}
+      <EditorQueryView
+        ownerId={itemId}
+        lastItem={lastItem}
+        query={query}
+        skeleton={[56, 80, 160]}>
+        {loadedItem =>
+          editor ? (
+            <ItemTextEditor
+              item={loadedItem}
+              autoFocus={editor.autoFocus}
+              onClose={() => setEditor(undefined)}
+            />
+          ) : (
+            <ItemContent
+              item={loadedItem}
+              onEdit={autoFocus => setEditor({ autoFocus })}
+            />
+          )
+        }
+      </EditorQueryView>
     </>
   );
 }

@@ -13,7 +13,6 @@ import { useDatabase } from "../../../state/contexts";
 import { ItemTextFields } from "../fields/ItemTextFields";
 import { createItemTextSchema, type ItemText } from "../fields/itemTextSchema";
 import { DiscardButton } from "./DiscardButton";
-import { getTextDraftName } from "./itemDrafts";
 
 export function ItemTextEditor({
   item,
@@ -28,7 +27,7 @@ export function ItemTextEditor({
   const database = useDatabase();
   const getErrorMessage = useErrorMessage();
   const { form, hasChanges, pickChanges, clearDraft } = useDraftForm<ItemText>({
-    draftName: getTextDraftName(item.id),
+    draftName: `item:${item.id}`,
     savedValues: { title: item.title, body: item.body },
     schema: createItemTextSchema(t),
   });

@@ -3,15 +3,15 @@ import { useTranslation } from "react-i18next";
 import { IconButton } from "../../../components/Button";
 import { Column, Row } from "../../../components/Stack";
 import { FieldError, PlainInput } from "../../../components/TextField";
+import { useDraft } from "../../../hooks/useStoredState";
 import { SPACING, TOUCH_TARGET } from "../../../theme/tokens";
 import { createThemedStyles } from "../../../theme/useTheme";
-import { useNewCommentDraft } from "./itemDrafts";
 import { useSaveComment } from "./useSaveComment";
 
 export function NewCommentBox({ itemId }: { itemId: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [body, setBody] = useNewCommentDraft(itemId);
+  const [body, setBody] = useDraft(`newComment:${itemId}`, "");
   const { canSave, isSaving, error, save } = useSaveComment({
     itemId,
     body,

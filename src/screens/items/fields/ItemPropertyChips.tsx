@@ -6,7 +6,11 @@ import {
 } from "../../../components/itemAppearance";
 import { OptionSheet } from "../../../components/sheets/OptionSheet";
 import { StatusGlyph } from "../../../components/StatusGlyph";
-import type { ItemSeverity, ItemStatus } from "../../../domain/items";
+import {
+  isUnresolved,
+  type ItemSeverity,
+  type ItemStatus,
+} from "../../../domain/items";
 import type { Item } from "../../../domain/records";
 import { EffortSheet } from "./EffortSheet";
 import { PlatformSheet } from "./PlatformSheet";
@@ -19,6 +23,7 @@ export type ItemProperties = Pick<
   Item,
   | "projectId"
   | "kind"
+  | "status"
   | "severity"
   | "priority"
   | "tags"
@@ -141,6 +146,7 @@ export function ItemPropertyChips({
       <ReleaseChip
         projectId={item.projectId}
         releaseId={item.releaseId}
+        isUnresolved={isUnresolved(item)}
         onSelect={releaseId => onChange({ releaseId })}
       />
     </>

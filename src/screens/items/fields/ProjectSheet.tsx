@@ -1,18 +1,8 @@
-import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { ProjectIcon } from "../../../components/ProjectIcon";
 import { OptionSheet } from "../../../components/sheets/OptionSheet";
-import { readProjects } from "../../../database/queries/projectSummaries";
 import type { Project } from "../../../domain/records";
-import { useDatabaseQuery } from "../../../hooks/useDatabaseQuery";
-
-export function useProjects(): UseQueryResult<Project[]> {
-  return useDatabaseQuery({
-    key: ["projectOptions"],
-    dependsOn: ["project"],
-    read: readProjects,
-  });
-}
+import { useProjects } from "../../../hooks/useProjects";
 
 export function ProjectSheet({
   title,

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip, type ChipProps } from "../../../components/Chip";
+import { joinDetails } from "../../../i18n/joinDetails";
 
 const MAX_LISTED_COUNT = 2;
 
@@ -24,7 +25,7 @@ export function PropertyChip({
   const summary =
     values.length > MAX_LISTED_COUNT
       ? t("items.valueAndMore", { value: values[0], amount: values.length - 1 })
-      : values.join(" · ");
+      : joinDetails(...values);
   return (
     <>
       <Chip

@@ -9,10 +9,13 @@ import { PropertyChip } from "./PropertyChip";
 export function ReleaseChip({
   projectId,
   releaseId,
+  isUnresolved,
   onSelect,
 }: {
   projectId: string;
   releaseId: string | null;
+  /** Hides the released versions, whose items read as fixed. */
+  isUnresolved: boolean;
   onSelect(releaseId: string | null): void;
 }): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +28,10 @@ export function ReleaseChip({
   const assignedRelease = releases.find(({ id }) => id === releaseId);
   const options = [
     ...releases.filter(({ state }) => state !== "released").reverse(),
-    ...releases.filter(({ state }) => state === "released"),
+    ...releases.filter(
+      ({ id, state }) =>
+        state === "released" && (!isUnresolved || id === releaseId),
+    ),
   ].map(({ id, version, state, targetDate }) => ({
     value: id,
     label: version,

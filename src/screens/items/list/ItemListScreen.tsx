@@ -9,6 +9,7 @@ import { readItemPage } from "../../../database/queries/itemList";
 import {
   DEFAULT_FILTERS,
   EMPTY_FILTERS,
+  type ItemFilters,
   type ItemSort,
 } from "../../../domain/itemFilters";
 import {
@@ -31,6 +32,7 @@ import { KindTabs } from "./KindTabs";
 import { SelectionBar } from "./SelectionBar";
 import { SortButton } from "./SortButton";
 import type { RowAction } from "./SwipeableItemRow";
+import { useOpenItem } from "./useOpenItem";
 
 const ROW_SKELETON = [72, 72, 72, 72];
 
@@ -38,15 +40,16 @@ export function ItemListScreen({
   navigation,
   route,
 }: ScreenProps<"ItemList">): ReactNode {
-  const { projectId, kind } = route.params;
+  const { projectId, kind, status } = route.params;
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const { setStaged } = useItemUpdates();
   const { data: project } = useRecord("project", projectId);
-  const [filters, setFilters] = useStoredState(
+  const [storedFilters, storeFilters] = useStoredState(
     `itemFilters:${projectId}`,
     DEFAULT_FILTERS,
   );
+  const filters = status ? { ...EMPTY_FILTERS, status } : storedFilters;
   const [sort, setSort] = useStoredState<ItemSort>("itemSort", "updated");
   const request = { projectId, kind, filters, sort };
   const query = usePagedQuery<ItemSummary>({
@@ -63,20 +66,19 @@ export function ItemListScreen({
   const clearSelection = (): void => setCheckedIds([]);
   usePreventRemove(isSelecting, clearSelection);
 
-  // The open item stays open when an edit takes it out of the list.
-  const [openItemId, setOpenItemId] = useState<string>();
-  const [deletedItemId, setDeletedItemId] = useState<string>();
-  // Until the next read, `items` can hold the previous tab's rows or the deleted one.
-  const firstItem = items.find(
-    item => item.kind === kind && item.id !== deletedItemId,
+  const { openItemId, openItem, closeItem, closeDeletedItem } = useOpenItem(
+    items,
+    kind,
   );
-  if (isWide && !openItemId && firstItem) {
-    setOpenItemId(firstItem.id);
+
+  function setFilters(nextFilters: ItemFilters): void {
+    storeFilters(nextFilters);
+    navigation.setParams({ status: undefined });
   }
 
   function changeKind(nextKind: ItemKind): void {
     navigation.setParams({ kind: nextKind });
-    setOpenItemId(undefined);
+    closeItem();
     clearSelection();
   }
 
@@ -91,10 +93,7 @@ export function ItemListScreen({
         ),
       );
     } else {
-      setOpenItemId(item.id);
-      if (!isWide) {
-        navigation.navigate("ItemDetail", { itemId: item.id });
-      }
+      openItem(item.id);
     }
   }
 
@@ -108,10 +107,7 @@ export function ItemListScreen({
       key={openItemId}
       itemId={openItemId}
       isBesideList
-      onDeleted={() => {
-        setDeletedItemId(openItemId);
-        setOpenItemId(undefined);
-      }}
+      onDeleted={closeDeletedItem}
     />
   );
 

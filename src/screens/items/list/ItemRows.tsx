@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import {
   useCallback,
   useEffect,
@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from "react";
 import { GroupedCell } from "../../../components/Card";
+import { RecordList } from "../../../components/RecordList";
 import { useListPadding } from "../../../components/Screen";
 import type { ItemSummary } from "../../../domain/items";
 import { useSyncRefreshControl } from "../../../hooks/useSyncRefreshControl";
@@ -48,7 +49,7 @@ export function ItemRows({
   );
 
   return (
-    <FlashList
+    <RecordList
       ref={list}
       data={items}
       keyExtractor={item => item.id}
@@ -62,8 +63,6 @@ export function ItemRows({
           />
         </GroupedCell>
       )}
-      // An edit moves its item to the top, and the viewport must not follow it.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         ...useListPadding({ hasFab: true }),
         paddingTop: SPACING.sm,
