@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "../../../components/Screen";
@@ -12,6 +13,10 @@ import type { ItemText } from "../fields/itemTextSchema";
 import { ItemContent } from "./ItemContent";
 import { ItemMenu } from "./ItemMenu";
 import { ItemTextEditor } from "./ItemTextEditor";
+
+interface Editor {
+  autoFocus?: keyof ItemText;
+}
 
 export function ItemDetail({
   itemId,
@@ -33,9 +38,16 @@ export function ItemDetail({
   const { data: project } = useRecord("project", lastItem?.projectId ?? "");
 
   // A stored draft reopens the editor, without raising the keyboard.
-  const [editor, setEditor] = useState<
-    { autoFocus?: keyof ItemText } | undefined
-  >(hasDraft(storage, `item:${itemId}`) ? {} : undefined);
+  const restoreEditor = (): Editor | undefined =>
+    hasDraft(storage, `item:${itemId}`) ? {} : undefined;
+  const [editor, setEditor] = useState(restoreEditor);
+  // A screen above this one can edit the same item, so the editor starts again from the draft.
+  const isFocused = useIsFocused();
+  const [wasFocused, setWasFocused] = useState(isFocused);
+  if (isFocused !== wasFocused) {
+    setWasFocused(isFocused);
+    setEditor(restoreEditor());
+  }
 
   return (
     <>
@@ -62,6 +74,7 @@ export function ItemDetail({
         {loadedItem =>
           editor ? (
             <ItemTextEditor
+              key={String(isFocused)}
               item={loadedItem}
               autoFocus={editor.autoFocus}
               onClose={() => setEditor(undefined)}
