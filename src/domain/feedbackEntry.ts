@@ -2,6 +2,7 @@
 import {
   getBetaKey,
   getReviewKey,
+  getTriageEntryId,
   type BetaGroup,
   type FeedbackKey,
   type Fix,
@@ -38,6 +39,11 @@ export function getEntryKey(entry: FeedbackEntry): FeedbackKey {
   return "review" in entry
     ? getReviewKey(entry.review)
     : getBetaKey(entry.group.report);
+}
+
+/** Unlike `id`, it stays the same when a crash joins the group. */
+export function getListKey(entry: FeedbackEntry): string {
+  return getTriageEntryId(getEntryKey(entry));
 }
 
 /** Orders as SQLite orders `date desc, id desc`. */

@@ -1,37 +1,13 @@
-import { useNavigation } from "@react-navigation/native";
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, IconButton } from "../../components/Button";
-import { RowGroup } from "../../components/Card";
-import { ListRow } from "../../components/ListRow";
 import { QueryView } from "../../components/QueryView";
 import { BottomBar, ScrollContent } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
-import { Section } from "../../components/Section";
-import { StatusGlyph } from "../../components/StatusGlyph";
-import type { LinkedItem } from "../../domain/feedback";
 import { getEntryKey, type FeedbackEntry } from "../../domain/feedbackEntry";
 import { useRecord } from "../../hooks/useDatabaseQuery";
-import { describeItem } from "./describeItem";
 import { useEntryActions } from "./useEntryActions";
-
-export function LinkedItemSection({ item }: { item: LinkedItem }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Section title={t("inbox.link.linkedItem")}>
-      <RowGroup>
-        <ListRow
-          leading={<StatusGlyph status={item.status} />}
-          title={item.title}
-          subtitle={describeItem(t, item)}
-          onPress={() => navigation.navigate("ItemDetail", { itemId: item.id })}
-        />
-      </RowGroup>
-    </Section>
-  );
-}
 
 interface HeaderProps {
   title: string;

@@ -5,13 +5,17 @@ import { EmptyState, type EmptyStateProps } from "../../components/EmptyState";
 import { QueryView } from "../../components/QueryView";
 import { RecordList } from "../../components/RecordList";
 import { ScrollContent, useListPadding } from "../../components/Screen";
-import { getEntryKey, type FeedbackEntry } from "../../domain/feedbackEntry";
+import {
+  getEntryKey,
+  getListKey,
+  type FeedbackEntry,
+} from "../../domain/feedbackEntry";
 import type { Project } from "../../domain/records";
 import type { PagedQuery } from "../../hooks/useDatabaseQuery";
 import { useStoreConnection } from "../../hooks/useStoreConnection";
 import { useSyncRefreshControl } from "../../hooks/useSyncRefreshControl";
 import { FeedbackCard } from "./FeedbackCard";
-import { getListKey, type EntrySelection } from "./useEntrySelection";
+import type { EntrySelection } from "./useEntrySelection";
 
 export const CARD_SKELETON = [150, 150, 150, 150];
 

@@ -1,10 +1,9 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { Screen } from "../../components/Screen";
 import { SplitView } from "../../components/SplitView";
-import type { FeedbackEntry } from "../../domain/feedbackEntry";
+import { getListKey, type FeedbackEntry } from "../../domain/feedbackEntry";
 import { BetaDetail } from "../beta/BetaDetailScreen";
 import { ReviewDetail } from "../reviews/ReviewDetailScreen";
-import { getListKey } from "./useEntrySelection";
 
 function EntryDetail({ entry }: { entry: FeedbackEntry }): ReactNode {
   return "review" in entry ? (

@@ -17,7 +17,7 @@ import { SPACING } from "../../theme/tokens";
 import { BetaKindBadge } from "../beta/BetaSummary";
 import { describeBeta, getReportTitle } from "../beta/describeBeta";
 import { getReviewTitle } from "../reviews/describeReview";
-import { usePushEntry } from "./useEntrySelection";
+import { usePushEntry } from "./usePushEntry";
 
 const COLLAPSED_COUNT = 3;
 

@@ -1,25 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import { getTriageEntryId } from "../../domain/feedback";
-import { getEntryKey, type FeedbackEntry } from "../../domain/feedbackEntry";
+import { getListKey, type FeedbackEntry } from "../../domain/feedbackEntry";
 import { useLayout } from "../../hooks/useLayout";
-
-/** Unlike `id`, it stays the same when a crash joins the group. */
-export function getListKey(entry: FeedbackEntry): string {
-  return getTriageEntryId(getEntryKey(entry));
-}
-
-/** Returns a function that pushes an entry's detail screen. */
-export function usePushEntry(): (entry: FeedbackEntry) => void {
-  const navigation = useNavigation();
-  return useCallback(
-    entry =>
-      "review" in entry
-        ? navigation.navigate("ReviewDetail", { reviewId: entry.id })
-        : navigation.navigate("BetaFeedbackDetail", { reportId: entry.id }),
-    [navigation],
-  );
-}
+import { usePushEntry } from "./usePushEntry";
 
 export interface EntrySelection {
   /** Undefined in a narrow window, where opening an entry pushes its screen. */

@@ -1,8 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { RowGroup } from "../../components/Card";
-import { ListRow } from "../../components/ListRow";
+import { CountRows } from "../../components/CountRows";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { showToast } from "../../components/toast";
 import { countProjectContents } from "../../database/queries/projectContents";
@@ -10,7 +9,7 @@ import { writeRecords } from "../../database/writeRecords";
 import type { Project } from "../../domain/records";
 import { useAction } from "../../hooks/useAction";
 import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
-import { useDatabase, useFormatters, useServices } from "../../state/contexts";
+import { useDatabase, useServices } from "../../state/contexts";
 import { removeDrafts } from "../../state/drafts";
 
 const CONTENT_NAMES = ["items", "releases", "comments", "attachments"] as const;
@@ -24,7 +23,7 @@ export function DeleteProjectSheet({
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
+
   const navigation = useNavigation();
   const database = useDatabase();
   const { storage } = useServices();
@@ -41,17 +40,10 @@ export function DeleteProjectSheet({
     navigation.dispatch(StackActions.popToTop());
     showToast({ message: t("projects.delete.done") });
   });
-  const rows = CONTENT_NAMES.flatMap(name =>
-    counts?.[name]
-      ? [
-          <ListRow
-            key={name}
-            title={t(`projects.delete.${name}`)}
-            value={formatNumber(counts[name])}
-          />,
-        ]
-      : [],
-  );
+  const rows = CONTENT_NAMES.map(name => ({
+    title: t(`projects.delete.${name}`),
+    count: counts?.[name],
+  }));
 
   return (
     <ConfirmSheet
@@ -61,7 +53,7 @@ export function DeleteProjectSheet({
       confirmLabel={t("common.delete")}
       onConfirm={deleteProject.run}
       onClose={onClose}>
-      {rows.length > 0 && <RowGroup>{rows}</RowGroup>}
+      <CountRows rows={rows} />
     </ConfirmSheet>
   );
 }

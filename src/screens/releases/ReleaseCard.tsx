@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "../../components/AppText";
-import { Badge } from "../../components/Badge";
 import { Card } from "../../components/Card";
 import { ProgressBar } from "../../components/ProgressBar";
 import { Row } from "../../components/Stack";
@@ -9,22 +8,8 @@ import { SyncStateBadge } from "../../components/SyncStateBadge";
 import type { ReleaseProgress } from "../../database/queries/releases";
 import type { Release } from "../../domain/records";
 import { useFormatters } from "../../state/contexts";
+import { ReleaseStateBadge } from "./ReleaseStateBadge";
 import { useTargetDateText } from "./useTargetDateText";
-
-const STATE_COLORS = {
-  planned: "accentSecondary",
-  submitted: "info",
-  released: "accent",
-} as const;
-
-export function ReleaseStateBadge({
-  state,
-}: Pick<Release, "state">): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Badge label={t(`releases.state.${state}`)} color={STATE_COLORS[state]} />
-  );
-}
 
 interface ReleaseCardProps {
   release: Release & ReleaseProgress;

@@ -12,7 +12,7 @@ import { SyncStateBadge } from "../../components/SyncStateBadge";
 import type { ReleaseDetails } from "../../database/queries/releases";
 import { countDaysBetween, toCalendarDate } from "../../domain/calendarDates";
 import { useFormatters, useServices } from "../../state/contexts";
-import { ReleaseStateBadge } from "./ReleaseCard";
+import { ReleaseStateBadge } from "./ReleaseStateBadge";
 
 function CountdownTile({ targetDate }: { targetDate: string }): ReactNode {
   const { t } = useTranslation();

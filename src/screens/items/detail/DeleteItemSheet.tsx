@@ -1,12 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { RowGroup } from "../../../components/Card";
-import { ListRow } from "../../../components/ListRow";
+import { CountRows } from "../../../components/CountRows";
 import { ConfirmSheet } from "../../../components/sheets/ConfirmSheet";
 import { countItemContents } from "../../../database/queries/itemContents";
 import type { Item } from "../../../domain/records";
 import { useDatabaseQuery } from "../../../hooks/useDatabaseQuery";
-import { useFormatters } from "../../../state/contexts";
 
 export function DeleteItemSheet({
   item,
@@ -18,23 +16,16 @@ export function DeleteItemSheet({
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
+
   const { data: counts } = useDatabaseQuery({
     key: ["itemContents", item.id],
     dependsOn: ["comment", "attachment"],
     read: handle => countItemContents(handle, item.id),
   });
-  const rows = (["comments", "attachments"] as const).flatMap(name =>
-    counts?.[name] ? (
-      <ListRow
-        key={name}
-        title={t(`items.delete.${name}`)}
-        value={formatNumber(counts[name])}
-      />
-    ) : (
-      []
-    ),
-  );
+  const rows = (["comments", "attachments"] as const).map(name => ({
+    title: t(`items.delete.${name}`),
+    count: counts?.[name],
+  }));
   return (
     <ConfirmSheet
       isDestructive
@@ -43,7 +34,7 @@ export function DeleteItemSheet({
       confirmLabel={t("common.delete")}
       onConfirm={onConfirm}
       onClose={onClose}>
-      {rows.length > 0 && <RowGroup>{rows}</RowGroup>}
+      <CountRows rows={rows} />
     </ConfirmSheet>
   );
 }
