@@ -148,6 +148,17 @@ describe("composer", () => {
     expect(await database.reader.$count(items)).toBe(1);
   });
 
+  it("keeps no draft when it closes without text", async () => {
+    const { services, composer } = await createDeviceWithProject();
+    await renderApp(services, composer);
+    await pressByRole("tab", "Idea");
+    await pressButton("Close");
+    screen.unmount();
+    await renderApp(services, composer);
+    await screen.findByLabelText("Title");
+    expect(screen.queryByText("Unsaved changes")).toBeNull();
+  });
+
   it("refuses a blank title", async () => {
     const { services, composer } = await createDeviceWithProject();
     await renderApp(services, composer);
