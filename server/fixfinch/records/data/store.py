@@ -61,7 +61,7 @@ class AnalyticsDayData(RecordData):
     processing_dates: Annotated[
         dict[ShortText, CalendarDate],
         Field(
-            description="For each report, the processing date of the instance in use",
+            description="The processing date of each instance that covered this day",
             fail_fast=True,
         ),
     ]
