@@ -1,5 +1,7 @@
-import type { Database } from "../database/database";
+import { v5 as deriveUuid } from "uuid";
+import type { Database, SqlHandle } from "../database/database";
 import { readProjects } from "../database/queries/projectSummaries";
+import { readEnvelopes } from "../database/readRecords";
 import { updateProject } from "../database/updateProject";
 import { writeRecords } from "../database/writeRecords";
 import { buildProjectData } from "../domain/projects";
@@ -8,6 +10,8 @@ import { computeWashColor } from "../domain/washColor";
 import type { FileSystem } from "../platform/files";
 import { saveAsset } from "./saveAsset";
 import type { ListedApp } from "./storeApps";
+
+const PROJECT_ID_NAMESPACE = "c3a7f1d2-48be-4e69-8d05-91b6e2f47a30";
 
 interface LinkContext {
   database: Database;
@@ -56,6 +60,39 @@ async function linkProject(
   );
 }
 
+/**
+ * Equal on every device, so that adding an app on two before they sync makes one project.
+ * It skips the ids of the app's earlier projects, which were deleted or relinked.
+ */
+async function deriveProjectId(
+  handle: SqlHandle,
+  appId: string,
+): Promise<string> {
+  let id = deriveUuid(appId, PROJECT_ID_NAMESPACE);
+  while ((await readEnvelopes(handle, "project", [id])).has(id)) {
+    id = deriveUuid(id, PROJECT_ID_NAMESPACE);
+  }
+  return id;
+}
+
+async function createProject(
+  { database, files }: LinkContext,
+  app: ListedApp,
+): Promise<string> {
+  const icon = await importIcon(files, app);
+  return writeRecords(database, async writer => {
+    const id = await deriveProjectId(writer.handle, app.id);
+    const data = buildProjectData({
+      name: app.name,
+      createdAt: writer.now,
+      ...getLinkFields(app),
+      ...icon,
+    });
+    await writer.put("project", [{ id, data }]);
+    return id;
+  });
+}
+
 /** The project that is linked to `app`, or else an unlinked one with its bundle id or name. */
 export function findProjectForApp(
   allProjects: Project[],
@@ -75,27 +112,17 @@ export async function addProjectsForApps(
   context: LinkContext,
   apps: ListedApp[],
 ): Promise<string[]> {
-  const { database, files } = context;
   const projectIds: string[] = [];
   for (const app of apps) {
-    const project = findProjectForApp(await readProjects(database.reader), app);
+    const project = findProjectForApp(
+      await readProjects(context.database.reader),
+      app,
+    );
     if (project) {
       await linkProject(context, project, app);
       projectIds.push(project.id);
     } else {
-      const fields = {
-        name: app.name,
-        ...getLinkFields(app),
-        ...(await importIcon(files, app)),
-      };
-      projectIds.push(
-        await writeRecords(database, writer =>
-          writer.create(
-            "project",
-            buildProjectData({ ...fields, createdAt: writer.now }),
-          ),
-        ),
-      );
+      projectIds.push(await createProject(context, app));
     }
   }
   return projectIds;

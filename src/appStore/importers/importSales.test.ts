@@ -1,5 +1,8 @@
 import { createStoreHarness } from "../../../test/createStoreHarness";
+import { insertSalesReports } from "../../../test/insertStoreMetrics";
+import { FIRST_DOWNLOADS, readSalesTotal } from "../../database/queries/sales";
 import { salesReports } from "../../database/schema/store";
+import { createPeriod } from "../../domain/periods";
 import { MAX_CONCURRENT_REQUESTS } from "../client/requestLimiter";
 
 // The clock starts at 01:00 Pacific on January 10: January 9 has ended, and its report is not due.
@@ -93,6 +96,33 @@ test("resumes an interrupted import with the days that it lacks", async () => {
   store.clearFailures();
 
   expect(await refresh("sales")).toEqual({ kind: "updated", count: 60 });
+});
+
+describe("after a change of vendor number", () => {
+  async function countUnitsAfterImport(earlierUnits: number, units: number) {
+    const { store, database, refresh } = await createSalesHarness();
+    await insertSalesReports(
+      database,
+      [LAST_DUE_DATE],
+      [{ units: earlierUnits }],
+    );
+    store.setSalesRows(LAST_DUE_DATE, [
+      { sku: "TIDELOG", productType: "1F", units },
+      { sku: "LOAFTIMER", productType: "1F", units: 100 },
+    ]);
+    await refresh("sales");
+    const scope = { sku: undefined, period: createPeriod(LAST_DUE_DATE, 1) };
+    const total = await readSalesTotal(database.reader, scope, FIRST_DOWNLOADS);
+    return Number(total.amount);
+  }
+
+  test("counts an app's day once when both vendors report the same sales", async () => {
+    expect(await countUnitsAfterImport(10, 10)).toBe(110);
+  });
+
+  test("adds both vendors' parts of the day on which an app was transferred", async () => {
+    expect(await countUnitsAfterImport(3, 7)).toBe(110);
+  });
 });
 
 test.each([

@@ -1,9 +1,11 @@
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
-import { and, eq, lte, or, sql } from "drizzle-orm";
+import { and, eq, lte, ne, or, sql } from "drizzle-orm";
+import isEqual from "fast-deep-equal";
 import { salesReports } from "../../database/schema/store";
-import { writeRecords } from "../../database/writeRecords";
+import { writeRecords, type RecordWriter } from "../../database/writeRecords";
 import { addDays } from "../../domain/calendarDates";
+import type { RecordData, SalesRow } from "../../domain/records";
 import { runConcurrently } from "../runConcurrently";
 import { StoreError } from "../storeError";
 import type { ImportContext, ImportOutcome } from "./importContext";
@@ -43,6 +45,33 @@ function listMissingDates(storedDates: string[], now: number): string[] {
   ).filter(date => date >= startDate && !knownDates.has(date));
 }
 
+/**
+ * Reports of all vendor numbers add up, so that a transferred app keeps its history.
+ * An app whose rows another vendor's report of the day already holds is left out.
+ */
+async function putReport(
+  writer: RecordWriter,
+  { vendorHash, date, rows }: RecordData<"salesReport">,
+): Promise<number> {
+  const otherReports = await writer.handle
+    .select({ rows: salesReports.rows })
+    .from(salesReports)
+    .where(
+      and(eq(salesReports.date, date), ne(salesReports.vendorHash, vendorHash)),
+    );
+  const selectAppRows = (reportRows: SalesRow[], sku: string): SalesRow[] =>
+    reportRows.filter(row => row.sku === sku);
+  const repeatedSkus = [...new Set(rows.map(row => row.sku))].filter(sku =>
+    otherReports.some(other =>
+      isEqual(selectAppRows(other.rows, sku), selectAppRows(rows, sku)),
+    ),
+  );
+  const newRows = rows.filter(row => !repeatedSkus.includes(row.sku));
+  return writer.put("salesReport", [
+    { id: `${vendorHash}:${date}`, data: { vendorHash, date, rows: newRows } },
+  ]);
+}
+
 /** Each day commits on its own, so an interrupted import resumes with the days that it lacks. */
 export async function importSales(
   { api, database, onProgress }: ImportContext,
@@ -77,13 +106,9 @@ export async function importSales(
       isAwaitingStore ||= report.status !== "expired";
       return;
     }
-    const data = {
-      vendorHash,
-      date,
-      rows: report.status === "published" ? report.rows : [],
-    };
+    const rows = report.status === "published" ? report.rows : [];
     const writtenCount = await writeRecords(database, writer =>
-      writer.put("salesReport", [{ id: `${vendorHash}:${date}`, data }]),
+      putReport(writer, { vendorHash, date, rows }),
     );
     changeCount += writtenCount;
   }
