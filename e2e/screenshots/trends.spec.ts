@@ -6,7 +6,7 @@ import {
   openTab,
   pressButton,
 } from "../support/test";
-import { captureScreens } from "./captureScreens";
+import { captureScreens, type Capture } from "./captureScreens";
 
 async function scrollToEnd(page: Page) {
   const { width, height } = page.viewportSize()!;
@@ -107,4 +107,49 @@ captureScreens("dashboards with missing data", async (page, capture) => {
   await capture("trends-gaps");
   await openTab(page, "Calendar view");
   await capture("trends-gaps-calendar");
+});
+
+async function captureDashboards(page: Page, capture: Capture, state: string) {
+  await scrollToEnd(page);
+  await capture(`overview-${state}`);
+  for (const name of ["Sales", "Analytics", "Performance", "Versions"]) {
+    await pressButton(page, new RegExp(`^${name}`));
+    await capture(`${name.toLowerCase()}-${state}`);
+    await pressButton(page, "Back");
+  }
+}
+
+captureScreens("dashboards not linked", async (page, capture) => {
+  await page.goto("/?seed=sample");
+  await createProject(page, "Side project");
+  await captureDashboards(page, capture, "connected-not-linked");
+});
+
+captureScreens("dashboards loading", async (page, capture) => {
+  await page.goto("/?storeFailure=offline");
+  await importSampleApps(page);
+  await page.evaluate(() => {
+    fakeStore.clearFailures();
+    fakeStore.latencyMs = 25_000;
+    document.dispatchEvent(new Event("visibilitychange"));
+  });
+  await pressButton(page, /Tide Log/);
+  await captureDashboards(page, capture, "loading");
+});
+
+captureScreens("dashboards out of date", async (page, capture) => {
+  await openSampleProject(page);
+  await page.evaluate(() => {
+    fakeStore.failWith("serverError");
+  });
+  await page.clock.setSystemTime(Date.now() + 3 * 24 * 3_600_000);
+  await pressButton(page, /^Sales/);
+  // Only English shows this state: a change of language starts a refresh.
+  await capture("sales-stale");
+  await page.evaluate(() =>
+    document.dispatchEvent(new Event("visibilitychange")),
+  );
+  await page.getByRole("button", { name: "Try again" }).waitFor();
+  await pressButton(page, "Back");
+  await captureDashboards(page, capture, "failed");
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
 import Svg, { Rect } from "react-native-svg";
 import { addDays, toLocalNoon } from "../../domain/calendarDates";
 import { WEEKDAY_COUNT, type DayValue } from "../../domain/periods";
@@ -9,11 +10,10 @@ import { FONTS, SPACING } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";
 import { AppText, type AppTextProps } from "../AppText";
 import { Column, Row } from "../Stack";
-import { Touchable } from "../Touchable";
 import { toPercentage } from "./axis";
 import type { DayChartProps } from "./chartTypes";
 import { ReleaseDiamond } from "./ReleaseMarkers";
-import { useChartText } from "./useChartText";
+import { useDaySelection } from "./useDaySelection";
 import { UNKNOWN_VALUE } from "./useValueFormats";
 
 /** Just under a seventh, so that rounding never wraps the last column. */
@@ -90,10 +90,9 @@ function HeatMap({
 
 /** One cell a day, in weeks that start on the first weekday of the device's region. */
 export function CalendarChart(chart: DayChartProps): ReactNode {
-  const { days, valueFormat, markers, selectedDate, onSelect } = chart;
+  const { days, valueFormat, markers } = chart;
   const { locale } = useFormatters();
   const [deviceLocale = locale] = useServices().locale.getLanguageTags();
-  const { summary, describeDay } = useChartText(chart);
   const weekdayFormat = new Intl.DateTimeFormat(locale, { weekday: "narrow" });
   const monthFormat = new Intl.DateTimeFormat(locale, { month: "short" });
 
@@ -104,16 +103,19 @@ export function CalendarChart(chart: DayChartProps): ReactNode {
       WEEKDAY_COUNT) %
     WEEKDAY_COUNT;
 
-  function renderCell(day: DayValue, index: number): ReactNode {
-    const { date, value } = day;
+  const { sliderProps, gesture, onPlotLayout } = useDaySelection(
+    chart,
+    (xFraction, y) =>
+      Math.floor(y / CELL_HEIGHT) * WEEKDAY_COUNT +
+      Math.floor(xFraction * WEEKDAY_COUNT) -
+      offset,
+  );
+
+  function renderCell({ date, value }: DayValue, index: number): ReactNode {
     const dayOfMonth = Number(date.slice(-2));
     const marginLeft = index === 0 ? toPercentage(offset * COLUMN_FRACTION) : 0;
     return (
-      <Touchable
-        key={date}
-        aria-label={describeDay(day)}
-        onPress={() => onSelect(date === selectedDate ? undefined : date)}
-        style={[styles.cell, { marginLeft }]}>
+      <View key={date} style={[styles.cell, { marginLeft }]}>
         <CellText>
           {dayOfMonth === 1
             ? monthFormat.format(toLocalNoon(date))
@@ -127,13 +129,13 @@ export function CalendarChart(chart: DayChartProps): ReactNode {
             <ReleaseDiamond />
           </View>
         )}
-      </Touchable>
+      </View>
     );
   }
 
   return (
-    <Column gap="xs">
-      <Row accessible role="img" aria-label={summary}>
+    <Column {...sliderProps} gap="xs">
+      <Row>
         {Array.from({ length: WEEKDAY_COUNT }, (_, column) => (
           <CellText key={column} color="textMuted" grows>
             {weekdayFormat.format(
@@ -142,17 +144,20 @@ export function CalendarChart(chart: DayChartProps): ReactNode {
           </CellText>
         ))}
       </Row>
-      <Row wraps>
-        <View aria-hidden style={StyleSheet.absoluteFill}>
-          <HeatMap {...chart} offset={offset} />
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View onLayout={onPlotLayout} style={styles.weeks}>
+          <View style={StyleSheet.absoluteFill}>
+            <HeatMap {...chart} offset={offset} />
+          </View>
+          {days.map(renderCell)}
         </View>
-        {days.map(renderCell)}
-      </Row>
+      </GestureDetector>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  weeks: { flexDirection: "row", flexWrap: "wrap" },
   cell: {
     width: toPercentage(COLUMN_FRACTION),
     height: CELL_HEIGHT,

@@ -34,7 +34,10 @@ function createValueFormats(locale: string, t: TFunction): ValueFormats {
   };
   const formatInteger = createFormat({ maximumFractionDigits: 0 });
   const formatOneDecimal = createFormat({ maximumFractionDigits: 1 });
-  const formatThreeDigits = createFormat({ maximumSignificantDigits: 3 });
+  const formatThreeDigits = createFormat({
+    minimumSignificantDigits: 3,
+    maximumSignificantDigits: 3,
+  });
   const formatPercent = createFormat({ style: "percent" });
   const formatRate = createFormat({
     style: "percent",

@@ -6,6 +6,7 @@ import { ChangeBadge } from "../../components/charts/ChangeBadge";
 import { useValueFormats } from "../../components/charts/useValueFormats";
 import type { Measurement } from "../../domain/performance";
 import type { ColorName } from "../../theme/tokens";
+import { describeUnit } from "./describeUnit";
 
 /** Each row has its change from the previous version. */
 export function MeasurementTable({
@@ -30,7 +31,7 @@ export function MeasurementTable({
         value: measurement.value,
         valueText: t("metrics.performance.measurement", {
           amount: formatMeasurement(measurement.value),
-          unit: measurement.unit,
+          unit: describeUnit(t, measurement.unit),
         }),
         trailing: (
           <View style={styles.change}>

@@ -21,6 +21,7 @@ import {
 } from "../../domain/performance";
 import type { ColorName } from "../../theme/tokens";
 import { describeDevice } from "./describeDevice";
+import { describeUnit } from "./describeUnit";
 import { MeasurementTable } from "./MeasurementTable";
 import { PerformanceFilters } from "./PerformanceFilters";
 
@@ -68,7 +69,7 @@ export function PerformanceContent({
         caption={
           latest
             ? t("metrics.performance.caption", {
-                unit: latest.unit,
+                unit: describeUnit(t, latest.unit),
                 version: latest.version,
               })
             : t("metrics.notReported")

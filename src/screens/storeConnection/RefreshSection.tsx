@@ -10,26 +10,14 @@ import {
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { RowGroup } from "../../components/Card";
-import { Icon, type IconName } from "../../components/Icon";
+import { Icon } from "../../components/Icon";
 import { ListRow } from "../../components/ListRow";
 import { Section } from "../../components/Section";
 import { describeStoreFailure } from "../../hooks/useStoreErrorMessage";
 import { useStoreRefresh } from "../../hooks/useStoreRefresh";
 import { useFormatters } from "../../state/contexts";
-import type { ColorName } from "../../theme/tokens";
+import { CATEGORY_APPEARANCE } from "./categoryAppearance";
 import { RefreshProgressBar } from "./RefreshProgressBar";
-
-const CATEGORY_ICONS: Record<
-  StoreCategory,
-  { icon: IconName; iconColor: ColorName }
-> = {
-  reviews: { icon: "star", iconColor: "warningIcon" },
-  sales: { icon: "chart-simple", iconColor: "accent" },
-  analytics: { icon: "eye", iconColor: "info" },
-  beta: { icon: "flask", iconColor: "accentSecondary" },
-  performance: { icon: "gauge-high", iconColor: "info" },
-  versions: { icon: "code-branch", iconColor: "textMuted" },
-};
 
 function describeResult(
   t: TFunction,
@@ -78,7 +66,7 @@ function CategoryRow({ category }: { category: StoreCategory }): ReactNode {
   );
   return (
     <ListRow
-      {...CATEGORY_ICONS[category]}
+      {...CATEGORY_APPEARANCE[category]}
       title={t(`storeConnection.category.${category}`)}
       subtitle={
         isRefreshing

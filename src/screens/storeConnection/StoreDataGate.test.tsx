@@ -82,3 +82,17 @@ test("imports on Refresh when there is no data yet", async () => {
 
   expect(await screen.findByText(REVIEW_TITLE)).toBeOnTheScreen();
 });
+
+test("names a failed refresh on the overview beside the old figure", async () => {
+  const { store, services, projectId, refresh } = await createGateHarness({
+    hasReview: true,
+  });
+  store.failWith("timeout", { category: "reviews" });
+  await refresh("reviews");
+
+  await renderApp(services, { name: "ProjectOverview", params: { projectId } });
+
+  expect(
+    await screen.findByRole("img", { name: "Couldn’t refresh" }),
+  ).toBeOnTheScreen();
+});

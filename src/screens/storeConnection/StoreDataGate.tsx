@@ -74,7 +74,13 @@ function MissingData({
   }
   if (problem) {
     const { color, ...content } = problem;
-    return <EmptyState {...content} iconColor={color} />;
+    return (
+      <EmptyState
+        {...content}
+        iconColor={color}
+        sideIcons={emptyState.sideIcons}
+      />
+    );
   }
   if (isRefreshing) {
     return (

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import type { RefreshScope } from "../../appStore/refresh";
 import { Notice, type NoticeProps } from "../../components/Notice";
 import { useStoreConnection } from "../../hooks/useStoreConnection";
@@ -54,13 +54,20 @@ export function StoreStatusNotice(scope: RefreshScope): ReactNode {
   const notice = useNotice(scope);
   return (
     notice && (
-      <View style={styles.notice}>
+      <ScrollView alwaysBounceVertical={false} style={styles.notice}>
         <Notice {...notice} />
-      </View>
+      </ScrollView>
     )
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  // With large text the notice scrolls, so that it leaves room for the data.
+  notice: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: "40%",
+    marginHorizontal: SPACING.lg,
+    marginBottom: SPACING.sm,
+  },
 });

@@ -1,30 +1,28 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { STORE_CATEGORIES, type StoreCategory } from "../../appStore/refresh";
 import { RowGroup } from "../../components/Card";
-import { Icon, type IconName } from "../../components/Icon";
+import { Icon } from "../../components/Icon";
 import { ListRow } from "../../components/ListRow";
 import { Notice } from "../../components/Notice";
 import { Section } from "../../components/Section";
 import type { Project } from "../../domain/records";
 import { useStoreConnection } from "../../hooks/useStoreConnection";
 import { useStoreRefresh } from "../../hooks/useStoreRefresh";
-import type { ColorName } from "../../theme/tokens";
 import type { RouteName } from "../routes";
+import { CATEGORY_APPEARANCE } from "../storeConnection/categoryAppearance";
 import { useStoreRowValues } from "./useStoreRowValues";
 
-const ROWS = {
-  reviews: { route: "ReviewList", icon: "star", color: "warningIcon" },
-  sales: { route: "ProjectTrends", icon: "chart-simple", color: "accent" },
-  analytics: { route: "Analytics", icon: "eye", color: "info" },
-  beta: { route: "BetaFeedbackList", icon: "flask", color: "accentSecondary" },
-  performance: { route: "Performance", icon: "gauge-high", color: "danger" },
-  versions: { route: "Versions", icon: "code-branch", color: "textMuted" },
-} as const satisfies Record<
-  StoreCategory,
-  { route: RouteName; icon: IconName; color: ColorName }
->;
+const ROUTES = {
+  reviews: "ReviewList",
+  sales: "ProjectTrends",
+  analytics: "Analytics",
+  beta: "BetaFeedbackList",
+  performance: "Performance",
+  versions: "Versions",
+} as const satisfies Record<StoreCategory, RouteName>;
 
 function CategoryRow({
   project,
@@ -37,24 +35,30 @@ function CategoryRow({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { result } = useStoreRefresh(category, project.id);
-  const { route, icon, color } = ROWS[category];
-  const status = project.storeAppId ? result?.kind : undefined;
+  const { result, isRefreshing } = useStoreRefresh(category, project.id);
+  const status = project.storeAppId && !isRefreshing ? result?.kind : undefined;
   const hasProblem = status === "failed" || status === "notPermitted";
   const statusText =
     status && t(`trends.overview.${hasProblem ? status : "noData"}`);
   return (
     <ListRow
-      icon={icon}
-      iconColor={color}
+      {...CATEGORY_APPEARANCE[category]}
       title={t(`storeConnection.category.${category}`)}
       value={value ?? statusText}
       trailing={
         hasProblem ? (
-          <Icon name="triangle-exclamation" size={12} color="warningIcon" />
+          <View
+            accessible
+            role="img"
+            aria-hidden={!value}
+            aria-label={statusText}>
+            <Icon name="triangle-exclamation" size={12} color="warningIcon" />
+          </View>
         ) : undefined
       }
-      onPress={() => navigation.navigate(route, { projectId: project.id })}
+      onPress={() =>
+        navigation.navigate(ROUTES[category], { projectId: project.id })
+      }
     />
   );
 }

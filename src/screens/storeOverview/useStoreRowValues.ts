@@ -31,7 +31,7 @@ function useReviewsValue(project: Project): string | undefined {
     : t("trends.overview.allAnswered");
 }
 
-/** The proceeds in one currency, marked when there are others; for a free app, its downloads. */
+/** The proceeds in one currency, with the number of others; for a free app, its downloads. */
 function useSalesValue(project: Project): string | undefined {
   const { t } = useTranslation();
   const formatSalesAmount = useFormatSalesAmount();
@@ -58,12 +58,12 @@ function useSalesValue(project: Project): string | undefined {
       amount: amountText,
     });
   }
-  return t(
-    `trends.overview.${
-      proceeds.length > 1 ? "monthProceedsAndMore" : "monthProceeds"
-    }`,
-    { amount: amountText },
-  );
+  return proceeds.length > 1
+    ? t("trends.overview.monthProceedsAndMore", {
+        amount: amountText,
+        count: proceeds.length - 1,
+      })
+    : t("trends.overview.monthProceeds", { amount: amountText });
 }
 
 /** A category without data has no value. */

@@ -24,6 +24,7 @@ interface ViewProps {
 
 function ViewControls({ view, onChangeView }: ViewProps): ReactNode {
   const { t } = useTranslation();
+  const { isWide } = useLayout();
   return (
     <Row wraps gap="sm" style={styles.controls}>
       <View style={styles.measures}>
@@ -36,18 +37,20 @@ function ViewControls({ view, onChangeView }: ViewProps): ReactNode {
           onChange={measure => onChangeView({ measure })}
         />
       </View>
-      <SegmentedControl
-        options={[
-          { value: "bars", label: t("trends.dayView"), icon: "chart-simple" },
-          {
-            value: "calendar",
-            label: t("trends.calendarView"),
-            icon: "calendar",
-          },
-        ]}
-        value={view.chartStyle}
-        onChange={chartStyle => onChangeView({ chartStyle })}
-      />
+      <View style={!isWide && styles.chartStyles}>
+        <SegmentedControl
+          options={[
+            { value: "bars", label: t("trends.dayView"), icon: "chart-simple" },
+            {
+              value: "calendar",
+              label: t("trends.calendarView"),
+              icon: "calendar",
+            },
+          ]}
+          value={view.chartStyle}
+          onChange={chartStyle => onChangeView({ chartStyle })}
+        />
+      </View>
     </Row>
   );
 }
@@ -148,5 +151,7 @@ export function SalesCard({
 
 const styles = StyleSheet.create({
   controls: { justifyContent: "space-between" },
-  measures: { flexGrow: 1, flexShrink: 1, maxWidth: 320 },
+  measures: { flexGrow: 100, flexShrink: 1, maxWidth: 400 },
+  // Beside the measures it gets no spare width; on a line of its own it fills the line.
+  chartStyles: { flexGrow: 1 },
 });

@@ -22,6 +22,12 @@ async function selectTab(name: string) {
   await userEvent.press(await screen.findByRole("tab", { name }));
 }
 
+function stepToPreviousDay() {
+  fireEvent(screen.getByRole("slider"), "accessibilityAction", {
+    nativeEvent: { actionName: "decrement" },
+  });
+}
+
 test("says how many days have no report", async () => {
   await renderTrends([{ units: 5 }]);
 
@@ -30,22 +36,21 @@ test("says how many days have no report", async () => {
 
 test("steps through the days with a screen reader's action", async () => {
   await renderTrends([{ units: 5 }]);
+  await screen.findByRole("slider");
 
-  fireEvent(await screen.findByRole("slider"), "accessibilityAction", {
-    nativeEvent: { actionName: "decrement" },
-  });
+  stepToPreviousDay();
 
   expect(screen.getByText("Jan 7: 5")).toBeOnTheScreen();
 });
 
 test("names a calendar day without a report", async () => {
   await renderTrends([{ units: 5 }]);
-
   await selectTab("Calendar view");
 
-  expect(
-    screen.getByRole("button", { name: "Jan 6: no report" }),
-  ).toBeOnTheScreen();
+  stepToPreviousDay();
+  stepToPreviousDay();
+
+  expect(screen.getByText("Jan 6: no report")).toBeOnTheScreen();
 });
 
 test("switches proceeds to another currency", async () => {
@@ -108,4 +113,16 @@ test("marks the overview's 30-day proceeds as approximate while a report is miss
   await renderApp(services, { name: "ProjectOverview", params: { projectId } });
 
   expect(await screen.findByText("≈ $4.20 in 30 days")).toBeOnTheScreen();
+});
+
+test("says on the overview how many other currencies have proceeds", async () => {
+  const { services, projectId } = await arrangeSales([
+    { units: 3, proceeds: "6.3" },
+    { proceeds: "255", currency: "JPY" },
+    { proceeds: "2", currency: "EUR" },
+  ]);
+
+  await renderApp(services, { name: "ProjectOverview", params: { projectId } });
+
+  expect(await screen.findByText(/\$12\.60 \+ 2 currencies/)).toBeOnTheScreen();
 });
