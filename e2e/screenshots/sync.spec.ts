@@ -7,6 +7,7 @@ import {
 } from "../../test/insertRecords";
 import { insertItems } from "../../test/sync/insertItems";
 import { TEST_EMAIL, TestDevice } from "../../test/sync/TestDevice";
+import { chooseImportFile, downloadExport } from "../support/dataFiles";
 import { requestCode, signIn } from "../support/signIn";
 import {
   createProject,
@@ -165,6 +166,23 @@ captureScreens("sync outage", async (page, capture) => {
     await server.readSignInCode("studio@example.com"),
   );
   await capture("sign-in-other-account");
+});
+
+captureScreens("unsynced restore", async (page, capture) => {
+  const server = await connectFakeServer(page);
+  await page.goto("/");
+  await signIn(page, TEST_EMAIL, () => server.readSignInCode(TEST_EMAIL));
+  server.refusal = { status: 503 };
+  await createProject(page, "Tide Log");
+  await pressButton(page, "Back");
+  await openTab(page, "Settings");
+  await pressButton(page, "Export all to Markdown");
+  const archive = await downloadExport(page);
+  await pressButton(page, "Back");
+  await pressButton(page, "Restore or import");
+  await chooseImportFile(page, "fixfinch-backup.zip", archive);
+  await getVisibleText(page, "Skipped").waitFor();
+  await capture("restore-unsynced");
 });
 
 captureScreens("first sync", async (page, capture) => {

@@ -1,4 +1,9 @@
-import { fillField, getVisibleText, pressButton } from "../support/test";
+import {
+  fillField,
+  getVisibleText,
+  openTab,
+  pressButton,
+} from "../support/test";
 import { captureScreens } from "./captureScreens";
 
 captureScreens("share", async (page, capture) => {
@@ -18,4 +23,17 @@ captureScreens("share", async (page, capture) => {
   await page.goto("/?share=1");
   await getVisibleText(page, "Add image").waitFor();
   await capture("share-no-projects");
+});
+
+captureScreens("preferences", async (page, capture) => {
+  await page.goto("/");
+  await openTab(page, "Settings");
+  await pressButton(page, /^Appearance/);
+  await capture("appearance-sheet");
+  await page.getByRole("radio", { checked: true }).click();
+  await pressButton(page, /^Language/);
+  await capture("language-sheet");
+  const { width, height } = page.viewportSize()!;
+  await page.setViewportSize({ width: height, height: width });
+  await capture("language-sheet-rotated");
 });

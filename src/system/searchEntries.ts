@@ -4,6 +4,7 @@ import { inList } from "../database/conditions";
 import type { SqlHandle } from "../database/database";
 import { readRecords } from "../database/readRecords";
 import { items, projects } from "../database/schema/tracker";
+import { joinDetails } from "../i18n/joinDetails";
 import type { SearchEntry } from "../platform/system";
 import { buildRecordUrl } from "./links";
 
@@ -38,12 +39,12 @@ async function readItemEntries(
     .map(item => ({
       url: buildRecordUrl("item", item.id),
       title: item.title,
-      description: [
+      description: joinDetails(
         item.projectName,
         t(`common.kind.${item.kind}`),
         t(`common.status.${item.status}`),
         ...item.tags,
-      ].join(" · "),
+      ),
     }));
 }
 

@@ -3,13 +3,15 @@ import {
   type StoreSummary,
 } from "../database/queries/storeSummary";
 import { addDays, toCalendarDate } from "../domain/calendarDates";
+import { formatRating } from "../i18n/formatRating";
+import { joinDetails } from "../i18n/joinDetails";
 import type {
   WidgetContent,
   WidgetHeadline,
   WidgetRow,
 } from "../platform/systemSnapshot";
 import { buildRecordUrl, buildSectionUrl } from "./links";
-import { formatRating, NO_VALUE, type TextContext } from "./widgetText";
+import { NO_VALUE, type TextContext } from "./widgetText";
 
 const MAX_RATING = 5;
 const CHART_DAY_COUNT = 14;
@@ -74,9 +76,10 @@ function buildReviewRows(
 ): WidgetRow[] {
   return figures.latestReviews.map(review => ({
     title: review.title || review.nickname,
-    detail: `${"★"
-      .repeat(review.rating)
-      .padEnd(MAX_RATING, "☆")} · ${formatters.formatDate(review.createdDate)}`,
+    detail: joinDetails(
+      "★".repeat(review.rating).padEnd(MAX_RATING, "☆"),
+      formatters.formatDate(review.createdDate),
+    ),
     url: buildRecordUrl("review", review.id),
   }));
 }
@@ -96,7 +99,7 @@ export function buildRatingWidget(
     rows: buildReviewRows(context, figures),
     headlines: rating
       ? buildReviewHeadlines(context, figures, {
-          value: formatRating(formatters, rating.average),
+          value: formatRating(rating.average, formatters.locale),
           caption: t("system.widgets.rating.caption", {
             count: rating.reviewCount,
             amount: formatters.formatNumber(rating.reviewCount),

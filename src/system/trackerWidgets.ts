@@ -1,6 +1,7 @@
 import type { ProjectSummary } from "../database/queries/projectSummaries";
 import type { RecentItem } from "../database/queries/recentRecords";
 import { addDays, countDaysBetween } from "../domain/calendarDates";
+import { joinDetails } from "../i18n/joinDetails";
 import type {
   WidgetContent,
   WidgetHeadline,
@@ -15,11 +16,11 @@ const MAX_COUNTDOWN_DAY_COUNT = 90;
 function buildItemRows({ t }: TextContext, items: RecentItem[]): WidgetRow[] {
   return items.map(item => ({
     title: item.title,
-    detail: [
+    detail: joinDetails(
       t(`common.kind.${item.kind}`),
       t(`common.priority.${item.priority}`),
       t(`common.status.${item.status}`),
-    ].join(" · "),
+    ),
     url: buildRecordUrl("item", item.id),
   }));
 }

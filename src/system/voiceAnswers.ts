@@ -3,8 +3,9 @@ import {
   SUMMARY_DAY_COUNT,
   type StoreSummary,
 } from "../database/queries/storeSummary";
+import { formatRating } from "../i18n/formatRating";
 import type { SnapshotAnswers } from "../platform/systemSnapshot";
-import { formatRating, type TextContext } from "./widgetText";
+import type { TextContext } from "./widgetText";
 
 export function buildVoiceAnswers(
   { t, formatters }: TextContext,
@@ -26,7 +27,7 @@ export function buildVoiceAnswers(
           project,
           count: rating.reviewCount,
           amount: formatters.formatNumber(rating.reviewCount),
-          rating: formatRating(formatters, rating.average),
+          rating: formatRating(rating.average, formatters.locale),
         })
       : t("system.answers.noRating", { project }),
     crashRate:

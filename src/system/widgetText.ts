@@ -14,10 +14,3 @@ export const NO_VALUE = "–";
 
 /** The most that any widget size shows. */
 export const WIDGET_ROW_COUNT = 8;
-
-export function formatRating(formatters: Formatters, average: number): string {
-  return formatters.formatNumber(average, {
-    minimumFractionDigits: 1,
-    maximumFractionDigits: 1,
-  });
-}

@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import { toLocalNoon } from "../../domain/calendarDates";
+import { formatRating } from "../../i18n/formatRating";
 import { formatMoney } from "../../i18n/money";
 import { useFormatters } from "../../state/contexts";
 import type { ValueFormat } from "./chartTypes";
@@ -72,10 +73,7 @@ function createValueFormats(locale: string, t: TFunction): ValueFormats {
     }),
     formatMeasurement: value =>
       value < 100 ? formatThreeDigits(value) : formatInteger(value),
-    formatRating: createFormat({
-      minimumFractionDigits: 1,
-      maximumFractionDigits: 1,
-    }),
+    formatRating: rating => formatRating(rating, locale),
     formatChange: change => formatPercent(Math.abs(change)),
     formatWeekday: date => weekdayFormat.format(toLocalNoon(date)),
     formatDay: date => dayFormat.format(toLocalNoon(date)),

@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { AppText } from "../AppText";
-import { Button } from "../Button";
+import { ConfirmFooter } from "./ConfirmFooter";
 import { Sheet } from "./Sheet";
 
 interface ConfirmSheetProps {
@@ -23,8 +22,6 @@ export function ConfirmSheet({
   onClose,
   children,
 }: PropsWithChildren<ConfirmSheetProps>): ReactNode {
-  const { t } = useTranslation();
-
   function confirmAction(): void {
     onClose();
     onConfirm();
@@ -35,20 +32,12 @@ export function ConfirmSheet({
       title={title}
       onClose={onClose}
       footer={
-        <>
-          <Button
-            grows
-            variant="secondary"
-            label={t("common.cancel")}
-            onPress={onClose}
-          />
-          <Button
-            grows
-            variant={isDestructive ? "danger" : "primary"}
-            label={confirmLabel}
-            onPress={confirmAction}
-          />
-        </>
+        <ConfirmFooter
+          confirmLabel={confirmLabel}
+          isDestructive={isDestructive}
+          onConfirm={confirmAction}
+          onCancel={onClose}
+        />
       }>
       <AppText color="textMuted">{message}</AppText>
       {children}

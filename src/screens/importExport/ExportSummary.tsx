@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "../../components/Card";
 import { MetricTile, MetricTileRow } from "../../components/MetricTile";
 import { Notice } from "../../components/Notice";
+import { joinDetails } from "../../i18n/joinDetails";
 import type { ExportResult } from "../../importExport/exportProjects";
 import { useFormatters } from "../../state/contexts";
 import { ExpandableRows } from "./ExpandableRows";
@@ -24,7 +25,7 @@ export function ExportSummary({
         icon="file-zipper"
         color="accent"
         title={t("data.export.ready")}
-        message={`${result.fileName} · ${formatBytes(result.sizeBytes)}`}
+        message={joinDetails(result.fileName, formatBytes(result.sizeBytes))}
       />
       <Card>
         <MetricTileRow>

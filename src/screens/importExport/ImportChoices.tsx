@@ -4,9 +4,8 @@ import { RowGroup } from "../../components/Card";
 import { KIND_APPEARANCE } from "../../components/itemAppearance";
 import { ListRow } from "../../components/ListRow";
 import { ProjectIcon } from "../../components/ProjectIcon";
-import { readProjects } from "../../database/queries/projectSummaries";
 import { ITEM_KINDS } from "../../domain/items";
-import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
+import { useProjects } from "../../hooks/useProjects";
 import type { ImportSession } from "../../importExport/importSession";
 import { ChoiceRow } from "./ChoiceRow";
 import { shortenText } from "./shortenText";
@@ -21,11 +20,7 @@ export function ImportChoices({
   flow: ImportFlow;
 }): ReactNode {
   const { t } = useTranslation();
-  const { data: projects } = useDatabaseQuery({
-    key: ["importTargets"],
-    dependsOn: ["project"],
-    read: readProjects,
-  });
+  const { data: projects } = useProjects();
   const { target } = session;
   if (!target || !projects) {
     return null;

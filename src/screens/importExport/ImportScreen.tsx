@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Screen } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { PermissionSheet } from "../../components/sheets/PermissionSheet";
+import { joinDetails } from "../../i18n/joinDetails";
 import { getImportFormat } from "../../importExport/importSession";
 import { PermissionDeniedError } from "../../platform/files";
 import type { ScreenProps } from "../routes";
@@ -106,10 +107,10 @@ export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactNode {
               ? "data.preview.title"
               : "data.mapping.title",
           )}
-          subtitle={[
+          subtitle={joinDetails(
             t(`data.import.formats.${getImportFormat(reviewedSession.source)}`),
             reviewedSession.fileName,
-          ].join(" · ")}
+          )}
           onLeadingPress={() => flow.showSession(undefined)}
         />
       ) : (

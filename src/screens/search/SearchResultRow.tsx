@@ -16,6 +16,7 @@ import {
   findTermsOutside,
 } from "../../database/search/highlightMatches";
 import type { SearchResult } from "../../database/search/searchRecords";
+import { joinDetails } from "../../i18n/joinDetails";
 import { useFormatters } from "../../state/contexts";
 import { SPACING } from "../../theme/tokens";
 import { HighlightedText } from "./HighlightedText";
@@ -59,7 +60,7 @@ function ResultLayout({
         <Row gap="sm" wraps>
           {children}
           <AppText variant="caption" color="textMuted">
-            {details.filter(Boolean).join(" · ")}
+            {joinDetails(...details)}
           </AppText>
         </Row>
       </Column>

@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { GroupedCell } from "../../components/Card";
+import { RecordList } from "../../components/RecordList";
 import { useListPadding } from "../../components/Screen";
 import type {
   SearchResponse,
@@ -44,12 +45,11 @@ export function SearchResults({
   }
 
   return (
-    <FlashList
+    <RecordList
       ref={listRef}
       data={results}
       keyExtractor={getResultId}
       getItemType={result => result.type}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={useListPadding()}

@@ -10,11 +10,10 @@ import { SegmentedControl } from "../../components/SegmentedControl";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { FormTextField } from "../../components/TextField";
 import { showToast } from "../../components/toast";
-import { readProjectsByLastUse } from "../../database/queries/recentRecords";
 import { useAction } from "../../hooks/useAction";
-import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
 import { useDraftForm } from "../../hooks/useDraftForm";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
+import { useProjectsByLastUse } from "../../hooks/useProjects";
 import { useDatabase, useServices } from "../../state/contexts";
 import { saveQueueEntry } from "../../system/applyQueue";
 import { removeQueueEntry } from "../../system/queueEntries";
@@ -52,11 +51,7 @@ export function ShareScreen({
   });
   const { mode, projectId, itemId, imagePaths } = form.watch();
   const images = entry.images.filter(image => imagePaths.includes(image.path));
-  const projectsQuery = useDatabaseQuery({
-    key: ["projectsByLastUse"],
-    dependsOn: ["project"],
-    read: readProjectsByLastUse,
-  });
+  const projectsQuery = useProjectsByLastUse();
   const project =
     projectsQuery.data?.find(({ id }) => id === projectId) ??
     projectsQuery.data?.[0];

@@ -10,9 +10,9 @@ import {
   type SheetOption,
 } from "../../components/sheets/OptionSheet";
 import type { Project } from "../../domain/records";
+import { useProjects } from "../../hooks/useProjects";
 import { useStoreConnection } from "../../hooks/useStoreConnection";
 import { StoreAppIcon } from "./StoreAppIcon";
-import { useProjects } from "./useProjects";
 
 interface StoreAppFieldProps {
   storeAppId: string | null;

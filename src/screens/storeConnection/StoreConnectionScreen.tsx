@@ -5,6 +5,7 @@ import { QueryView } from "../../components/QueryView";
 import { Screen, ScrollContent } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { Skeleton } from "../../components/Skeleton";
+import { useProjects } from "../../hooks/useProjects";
 import { useStoreConnection } from "../../hooks/useStoreConnection";
 import { useStoreRefreshControl } from "../../hooks/useStoreRefresh";
 import { AppsSection } from "./AppsSection";
@@ -12,7 +13,6 @@ import { ConnectionForm } from "./ConnectionForm";
 import { ConnectionStatus } from "./ConnectionStatus";
 import { KeySection } from "./KeySection";
 import { RefreshSection } from "./RefreshSection";
-import { useProjects } from "./useProjects";
 
 const SKELETON_HEIGHTS = [60, 180, 360];
 

@@ -8,6 +8,7 @@ import { EmptyState, type EmptyStateProps } from "../../components/EmptyState";
 import { QueryView } from "../../components/QueryView";
 import { Skeleton } from "../../components/Skeleton";
 import { Column } from "../../components/Stack";
+import { useProjects } from "../../hooks/useProjects";
 import { useStoreConnection } from "../../hooks/useStoreConnection";
 import {
   useStoreRefresh,
@@ -16,7 +17,6 @@ import {
 import { SPACING } from "../../theme/tokens";
 import { RefreshProgressBar } from "./RefreshProgressBar";
 import { StoreStatusNotice } from "./StoreStatusNotice";
-import { useProjects } from "./useProjects";
 import { useStoreProblem } from "./useStoreProblem";
 
 const SKELETON_HEIGHTS = [44, 220, 120, 120];

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { Button } from "../../components/Button";
+import { ConfirmFooter } from "../../components/sheets/ConfirmFooter";
 import { Sheet } from "../../components/sheets/Sheet";
 import { FormTextField } from "../../components/TextField";
 import { useAction } from "../../hooks/useAction";
@@ -38,7 +38,13 @@ export function VendorNumberSheet({
     <Sheet
       title={t("storeConnection.category.sales")}
       onClose={onClose}
-      footer={<Button grows label={t("common.save")} onPress={submitForm} />}>
+      footer={
+        <ConfirmFooter
+          confirmLabel={t("common.save")}
+          onConfirm={submitForm}
+          onCancel={onClose}
+        />
+      }>
       <FormTextField
         autoFocus
         control={form.control}

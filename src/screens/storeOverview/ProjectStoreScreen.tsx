@@ -6,6 +6,7 @@ import { ScreenHeader } from "../../components/ScreenHeader";
 import type { Project } from "../../domain/records";
 import { useRecord } from "../../hooks/useDatabaseQuery";
 import { useStoreRefresh } from "../../hooks/useStoreRefresh";
+import { joinDetails } from "../../i18n/joinDetails";
 
 export const DASHBOARD_SKELETON = [44, 340, 220];
 
@@ -24,13 +25,13 @@ export function ProjectStoreScreen({
   const query = useRecord("project", projectId);
   const { updatedLabel } = useStoreRefresh(category, projectId);
   const project = query.data;
-  const subtitle = [project?.name, project?.storeAppId && updatedLabel];
+  const subtitle = joinDetails(
+    project?.name,
+    project?.storeAppId && updatedLabel,
+  );
   return (
     <Screen>
-      <ScreenHeader
-        title={title}
-        subtitle={subtitle.filter(Boolean).join(" · ")}
-      />
+      <ScreenHeader title={title} subtitle={subtitle} />
       <QueryView query={query} skeleton={DASHBOARD_SKELETON}>
         {children}
       </QueryView>

@@ -10,6 +10,7 @@ import { selectCurrency } from "../../database/queries/trends";
 import { countUnknownDays } from "../../domain/periods";
 import type { Project } from "../../domain/records";
 import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
+import { joinDetails } from "../../i18n/joinDetails";
 import { useFormatSalesAmount } from "../trends/useFormatSalesAmount";
 import { useTrendsView } from "../trends/useTrendsView";
 import { useRatingSummary, useRecentDownloads } from "./useStoreFigures";
@@ -104,7 +105,7 @@ export function useStoreRowValues(project: Project): RowValues {
   }
   if (currentVersion) {
     const stage = t(`metrics.versions.stage.${currentVersion.stage}`);
-    values.versions = `${currentVersion.version} · ${stage}`;
+    values.versions = joinDetails(currentVersion.version, stage);
   }
   return values;
 }

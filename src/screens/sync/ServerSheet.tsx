@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { formatServerUrl } from "../../api/serverUrl";
 import { AppText } from "../../components/AppText";
-import { Button } from "../../components/Button";
+import { ConfirmFooter } from "../../components/sheets/ConfirmFooter";
 import { Sheet } from "../../components/sheets/Sheet";
 import { useAction } from "../../hooks/useAction";
 import { useSyncEngine, useSyncStatus } from "../../state/SyncProvider";
@@ -43,15 +43,11 @@ export function ServerSheet({
       title={t("sync.server.changeLabel")}
       onClose={onClose}
       footer={
-        <>
-          <Button
-            grows
-            variant="secondary"
-            label={t("common.cancel")}
-            onPress={onClose}
-          />
-          <Button grows label={t("common.save")} onPress={submitForm} />
-        </>
+        <ConfirmFooter
+          confirmLabel={t("common.save")}
+          onConfirm={submitForm}
+          onCancel={onClose}
+        />
       }>
       {isSignedIn && (
         <AppText color="textMuted">{t("sync.server.changeWarning")}</AppText>

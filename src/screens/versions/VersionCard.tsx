@@ -8,6 +8,7 @@ import { Card } from "../../components/Card";
 import { IconTile } from "../../components/Icon";
 import { Column, Row } from "../../components/Stack";
 import type { VersionEvent, VersionTimeline } from "../../domain/versions";
+import { joinDetails } from "../../i18n/joinDetails";
 import { useFormatters } from "../../state/contexts";
 import { SPACING } from "../../theme/tokens";
 import { createThemedStyles } from "../../theme/useTheme";
@@ -64,14 +65,14 @@ export function VersionCard({
   onMarkReleased: (() => void) | undefined;
 }): ReactNode {
   const { t } = useTranslation();
-  const platformName = showsPlatform && PLATFORM_NAMES.get(platform);
+  const platformName = showsPlatform ? PLATFORM_NAMES.get(platform) : undefined;
   // The next version's release date says more than the time that this was noticed.
   const shownEvents = events.filter(event => event.stage !== "replaced");
   return (
     <Card>
       <Row wraps gap="sm" style={useStyles().header}>
         <AppText role="heading" variant="title">
-          {platformName ? `${version} · ${platformName}` : version}
+          {joinDetails(version, platformName)}
         </AppText>
         <Badge
           label={t(`metrics.versions.stage.${stage}`)}

@@ -12,6 +12,7 @@ import {
 } from "../../../domain/recoveredEdits";
 import { findTextDifference } from "../../../domain/textDifference";
 import { useRecord } from "../../../hooks/useDatabaseQuery";
+import { joinDetails } from "../../../i18n/joinDetails";
 import { useFormatters } from "../../../state/contexts";
 import { useTheme } from "../../../theme/useTheme";
 
@@ -115,13 +116,15 @@ export function FieldValue({
     case "targetDate":
       return <AppText>{formatLongDate(text)}</AppText>;
     case "tags":
-      return <AppText>{(value as string[]).join(" · ")}</AppText>;
+      return <AppText>{joinDetails(...(value as string[]))}</AppText>;
     case "platforms":
       return (
         <AppText>
-          {(value as AppPlatform[])
-            .map(platform => t(`common.platform.${platform}`))
-            .join(" · ")}
+          {joinDetails(
+            ...(value as AppPlatform[]).map(platform =>
+              t(`common.platform.${platform}`),
+            ),
+          )}
         </AppText>
       );
     default:
