@@ -3,10 +3,20 @@ import type { Page } from "@playwright/test";
 import { pressButton } from "./test";
 
 /** Answers the import screen's file picker. */
-export async function chooseImportFile(page: Page, name: string, content: string | Uint8Array) {
+export async function chooseImportFile(
+  page: Page,
+  name: string,
+  content: string | Uint8Array,
+) {
   const fileChooser = page.waitForEvent("filechooser");
   await pressButton(page, "Choose file");
-  await (await fileChooser).setFiles({ name, mimeType: "application/octet-stream", buffer: Buffer.from(content) });
+  await (
+    await fileChooser
+  ).setFiles({
+    name,
+    mimeType: "application/octet-stream",
+    buffer: Buffer.from(content),
+  });
 }
 
 /** Presses Export, and returns the archive that the share sheet's stand-in downloads. */

@@ -1,7 +1,7 @@
 <?xml version="1.0" encoding="utf-8"?>
 <resources>
     <string name="widget_status">État du projet</string>
-    <string name="widget_countdown">Compte à rebours de sortie</string>
+    <string name="widget_countdown">Compte à rebours de release</string>
     <string name="widget_staged">Éléments prévus</string>
     <string name="rating">Note</string>
     <string name="widget_reviews">Avis</string>
