@@ -36,7 +36,7 @@ export const ID_SCHEMA = z
   .regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
 export const TIMESTAMP_SCHEMA = z.iso.datetime({ precision: 3 });
 
-const platforms = z.array(z.enum(APP_PLATFORMS));
+const platforms = z.array(z.enum(APP_PLATFORMS)).max(ItemData.platforms);
 
 export const RECORD_SCHEMAS: {
   [Type in UserRecordType]: z.ZodType<RecordData<Type>>;
