@@ -157,6 +157,29 @@ test("keeps typed text, and the other device's field, when a pull arrives during
   await expect(getVisibleText(deviceA, "Title from A")).toBeVisible();
 });
 
+test("recovers the other device's text when an open editor saves over it", async ({
+  page: deviceA,
+  deviceB,
+}) => {
+  await createSharedBug(deviceA, deviceB);
+  await pressButton(deviceB, /^Edit title:/);
+  await fillField(deviceB, "Description", "Typed on B");
+  await pressButton(deviceA, /^Edit title:/);
+  await fillField(deviceA, "Title", "Title from A");
+  await fillField(deviceA, "Description", "Saved on A");
+  await pressButton(deviceA, "Save");
+  await expect(deviceB.getByRole("textbox", { name: "Title" })).toHaveValue(
+    "Title from A",
+  );
+
+  await pressButton(deviceB, "Save");
+
+  await pressButton(deviceA, "Review");
+  await expect(
+    deviceA.getByText("Saved on A").filter({ visible: true }),
+  ).toBeVisible();
+});
+
 test("downloads an attachment on the other device", async ({
   page: deviceA,
   deviceB,

@@ -44,3 +44,18 @@ it("drops the draft when the text returns to the saved value", async () => {
   await act(async () => result.current.form.setValue("title", "Saved"));
   expect(storage.getAllKeys()).toEqual([]);
 });
+
+it("reports a synced edit to a field that the user changed", async () => {
+  const { result, rerender } = await renderEditedForm();
+  await act(async () => rerender({ title: "Synced", body: "Saved" }));
+  expect(result.current.hasUnseenEdit).toBe(true);
+});
+
+it("reports no unseen edit for a field that synced before the user changed it", async () => {
+  const { result, rerender } = await renderEditedForm();
+  await act(async () => rerender({ title: "Saved", body: "Synced" }));
+  await act(async () =>
+    result.current.form.setValue("body", "Synced, then typed"),
+  );
+  expect(result.current.hasUnseenEdit).toBe(false);
+});

@@ -9,8 +9,8 @@ import {
   type UseFormReturn,
 } from "react-hook-form";
 import type { ZodType } from "zod";
-import type { DraftName } from "../state/drafts";
-import { useDraft } from "./useStoredState";
+import { getDraftBaseKey, type DraftName } from "../state/drafts";
+import { useDraft, useStoredState } from "./useStoredState";
 
 interface DraftFormOptions<Values> {
   draftName: DraftName;
@@ -22,12 +22,23 @@ interface DraftFormOptions<Values> {
 export interface DraftForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   hasChanges: boolean;
+  /** A field that the user changed has since got another saved value, which saving would replace. */
+  hasUnseenEdit: boolean;
   /** Narrows `fields` to those that the user changed. */
   pickChanges<Fields extends object>(fields: Fields): Partial<Fields>;
   /** Call after a successful save. */
   clearDraft(): void;
   /** Returns the form to `savedValues`. */
   discardDraft(): void;
+}
+
+function pickFields<Fields extends object>(
+  fields: Fields,
+  draft: object,
+): Partial<Fields> {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([name]) => name in draft),
+  ) as Partial<Fields>;
 }
 
 /**
@@ -40,6 +51,10 @@ export function useDraftForm<Values extends FieldValues>({
   schema,
 }: DraftFormOptions<Values>): DraftForm<Values> {
   const [draft, storeDraft] = useDraft<Partial<Values>>(draftName, {});
+  const [baseValues, storeBaseValues] = useStoredState<Partial<Values>>(
+    getDraftBaseKey(draftName),
+    {},
+  );
   const form = useForm<Values>({
     defaultValues: { ...savedValues, ...draft } as DefaultValues<Values>,
     resolver: zodResolver(schema),
@@ -59,11 +74,22 @@ export function useDraftForm<Values extends FieldValues>({
       if (isEqual(values[name], savedValues[name])) {
         delete changes[name];
       }
+      if (name in changes && !(name in latestDraft.current)) {
+        storeBaseValues({
+          ...savedValues,
+          ...pickFields(baseValues, latestDraft.current),
+        });
+      }
       latestDraft.current = changes;
-      storeDraft(Object.keys(changes).length > 0 ? changes : undefined);
+      if (Object.keys(changes).length > 0) {
+        storeDraft(changes);
+      } else {
+        storeDraft(undefined);
+        storeBaseValues(undefined);
+      }
     });
     return () => subscription.unsubscribe();
-  }, [form, savedValues, storeDraft]);
+  }, [form, savedValues, baseValues, storeDraft, storeBaseValues]);
 
   // As JSON, because `savedValues` is a new object in each render.
   const savedJson = JSON.stringify(savedValues);
@@ -82,15 +108,16 @@ export function useDraftForm<Values extends FieldValues>({
   function clearDraft(): void {
     latestDraft.current = {};
     storeDraft(undefined);
+    storeBaseValues(undefined);
   }
 
   return {
     form,
     hasChanges: Object.keys(draft).length > 0,
-    pickChanges: <Fields extends object>(fields: Fields) =>
-      Object.fromEntries(
-        Object.entries(fields).filter(([name]) => name in latestDraft.current),
-      ) as Partial<Fields>,
+    hasUnseenEdit: Object.keys(pickFields(baseValues, draft)).some(
+      name => !isEqual(baseValues[name], savedValues[name]),
+    ),
+    pickChanges: fields => pickFields(fields, latestDraft.current),
     clearDraft,
     discardDraft() {
       clearDraft();

@@ -41,6 +41,11 @@ export function getDraftKey(name: DraftName): string {
   return `draft:${name}`;
 }
 
+/** Holds the saved values that a form's draft was typed over. */
+export function getDraftBaseKey(name: DraftName): string {
+  return `draft:base:${name}`;
+}
+
 function readDraft<Value>(
   storage: KeyValueStorage,
   name: DraftName,
@@ -101,9 +106,10 @@ export function readDraftText(
 }
 
 export function removeDrafts(storage: KeyValueStorage, ownerId: string): void {
-  DRAFT_KINDS.forEach(kind =>
-    storage.remove(getDraftKey(`${kind}:${ownerId}`)),
-  );
+  for (const kind of DRAFT_KINDS) {
+    storage.remove(getDraftKey(`${kind}:${ownerId}`));
+    storage.remove(getDraftBaseKey(`${kind}:${ownerId}`));
+  }
 }
 
 /** Replaces the drafts of `ownerId` with one composer draft of `fields`. Chosen properties and attachments stay. */

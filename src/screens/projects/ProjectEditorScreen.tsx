@@ -7,6 +7,7 @@ import { Screen, ScrollContent } from "../../components/Screen";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { Section } from "../../components/Section";
 import { FormTextField } from "../../components/TextField";
+import { saveConflictCopy } from "../../database/saveConflictCopy";
 import { updateProject } from "../../database/updateProject";
 import { writeRecords } from "../../database/writeRecords";
 import { APP_PLATFORMS } from "../../domain/projects";
@@ -35,17 +36,26 @@ interface ProjectFormProps {
 function ProjectForm({ project, onSaved }: ProjectFormProps): ReactNode {
   const { t } = useTranslation();
   const database = useDatabase();
-  const { form, hasChanges, pickChanges, clearDraft, discardDraft } =
-    useDraftForm({
-      draftName: project ? `project:${project.id}` : "newProject",
-      savedValues: getProjectFormValues(project),
-      schema: createProjectFormSchema(t),
-    });
+  const {
+    form,
+    hasChanges,
+    hasUnseenEdit,
+    pickChanges,
+    clearDraft,
+    discardDraft,
+  } = useDraftForm({
+    draftName: project ? `project:${project.id}` : "newProject",
+    savedValues: getProjectFormValues(project),
+    schema: createProjectFormSchema(t),
+  });
   const values = form.watch();
 
   const saveProject = useAction(
     async (submitted: ProjectFormValues) => {
       const fields = { ...submitted, bundleId: submitted.bundleId || null };
+      if (project && hasUnseenEdit) {
+        await saveConflictCopy(database, "project", project.id);
+      }
       const projectId = await writeRecords(database, async writer => {
         if (!project) {
           return writer.create("project", { ...fields, createdAt: writer.now });

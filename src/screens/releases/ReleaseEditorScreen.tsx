@@ -15,6 +15,7 @@ import {
   updateRelease,
   type ReleaseFields,
 } from "../../database/releaseWrites";
+import { saveConflictCopy } from "../../database/saveConflictCopy";
 import type { Release } from "../../domain/records";
 import { RELEASE_STATES } from "../../domain/releases";
 import { useAction } from "../../hooks/useAction";
@@ -43,17 +44,26 @@ function ReleaseForm({
   const takenVersions = projectReleases
     .map(other => other.version)
     .filter(version => version !== release?.version);
-  const { form, hasChanges, pickChanges, clearDraft, discardDraft } =
-    useDraftForm({
-      draftName: release ? `release:${release.id}` : `newRelease:${projectId}`,
-      savedValues: getReleaseFormValues(release),
-      schema: createReleaseFormSchema(t, takenVersions),
-    });
+  const {
+    form,
+    hasChanges,
+    hasUnseenEdit,
+    pickChanges,
+    clearDraft,
+    discardDraft,
+  } = useDraftForm({
+    draftName: release ? `release:${release.id}` : `newRelease:${projectId}`,
+    savedValues: getReleaseFormValues(release),
+    schema: createReleaseFormSchema(t, takenVersions),
+  });
   const { targetDate, state } = form.watch();
 
   const saveRelease = useAction(
     async (values: ReleaseFields) => {
       if (release) {
+        if (hasUnseenEdit) {
+          await saveConflictCopy(database, "release", release.id);
+        }
         await updateRelease(database, release.id, pickChanges(values));
         navigation.goBack();
       } else {

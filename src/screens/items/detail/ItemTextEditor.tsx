@@ -5,6 +5,7 @@ import { Button } from "../../../components/Button";
 import { FieldError } from "../../../components/TextField";
 import { BottomBar, ScrollContent } from "../../../components/Screen";
 import { updateItems } from "../../../database/itemWrites";
+import { saveConflictCopy } from "../../../database/saveConflictCopy";
 import type { Item } from "../../../domain/records";
 import { useAction } from "../../../hooks/useAction";
 import { useDraftForm } from "../../../hooks/useDraftForm";
@@ -26,11 +27,12 @@ export function ItemTextEditor({
   const { t } = useTranslation();
   const database = useDatabase();
   const getErrorMessage = useErrorMessage();
-  const { form, hasChanges, pickChanges, clearDraft } = useDraftForm<ItemText>({
-    draftName: `item:${item.id}`,
-    savedValues: { title: item.title, body: item.body },
-    schema: createItemTextSchema(t),
-  });
+  const { form, hasChanges, hasUnseenEdit, pickChanges, clearDraft } =
+    useDraftForm<ItemText>({
+      draftName: `item:${item.id}`,
+      savedValues: { title: item.title, body: item.body },
+      schema: createItemTextSchema(t),
+    });
   const [saveError, setSaveError] = useState<string>();
 
   function closeEditor(): void {
@@ -40,6 +42,9 @@ export function ItemTextEditor({
 
   const saveText = useAction(
     async (text: ItemText) => {
+      if (hasUnseenEdit) {
+        await saveConflictCopy(database, "item", item.id);
+      }
       await updateItems(database, [item.id], pickChanges(text));
       closeEditor();
     },
