@@ -5,7 +5,6 @@ import { QueryView } from "../../../components/QueryView";
 import { Fab, Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { SplitView } from "../../../components/SplitView";
-import { readItemPage } from "../../../database/queries/itemList";
 import {
   DEFAULT_FILTERS,
   EMPTY_FILTERS,
@@ -18,7 +17,8 @@ import {
   type ItemSummary,
 } from "../../../domain/items";
 import { toggleValue } from "../../../domain/toggleValue";
-import { usePagedQuery, useRecord } from "../../../hooks/useDatabaseQuery";
+import { useRecord } from "../../../hooks/useDatabaseQuery";
+import { useItemList } from "../../../hooks/useItemList";
 import { useLayout } from "../../../hooks/useLayout";
 import { useStoredState } from "../../../hooks/useStoredState";
 import type { ScreenProps } from "../../routes";
@@ -52,12 +52,7 @@ export function ItemListScreen({
   const filters = status ? { ...EMPTY_FILTERS, status } : storedFilters;
   const [sort, setSort] = useStoredState<ItemSort>("itemSort", "updated");
   const request = { projectId, kind, filters, sort };
-  const query = usePagedQuery<ItemSummary>({
-    key: ["itemList", request],
-    dependsOn: ["item"],
-    keepsPreviousData: true,
-    readPage: (handle, page) => readItemPage(handle, request, page),
-  });
+  const query = useItemList(request);
   const items = query.data ?? [];
 
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
