@@ -14,14 +14,13 @@ import {
   readUrgentBugs,
 } from "../database/queries/recentRecords";
 import {
-  readReleaseItems,
+  readRemainingItems,
   readStagedItems,
 } from "../database/queries/releases";
 import {
   readStoreSummary,
   STORE_SUMMARY_RECORD_TYPES,
 } from "../database/queries/storeSummary";
-import { isUnresolved } from "../domain/items";
 import type { RecordType } from "../domain/records";
 import {
   SNAPSHOT_VERSION,
@@ -68,11 +67,9 @@ async function readSnapshotProject(
     SHARE_ITEM_COUNT,
   );
   const urgentBugs = await readUrgentBugs(handle, project.id, WIDGET_ROW_COUNT);
-  const { staged, assigned } = nextRelease
-    ? await readReleaseItems(handle, nextRelease)
-    : { staged: await readStagedItems(handle, project.id), assigned: [] };
+  const staged = await readStagedItems(handle, project.id, WIDGET_ROW_COUNT);
   const remainingItems = nextRelease
-    ? [...staged, ...assigned].filter(isUnresolved)
+    ? await readRemainingItems(handle, nextRelease, WIDGET_ROW_COUNT)
     : [];
   const figures: StoreFigures = {
     ...(await readStoreSummary(handle, project)),
@@ -89,16 +86,8 @@ async function readSnapshotProject(
     answers: buildVoiceAnswers(context, project.name, figures),
     widgets: {
       status: buildStatusWidget(context, summary, urgentBugs),
-      countdown: buildCountdownWidget(
-        context,
-        summary,
-        remainingItems.slice(0, WIDGET_ROW_COUNT),
-      ),
-      staged: buildStagedWidget(
-        context,
-        summary,
-        staged.slice(0, WIDGET_ROW_COUNT),
-      ),
+      countdown: buildCountdownWidget(context, summary, remainingItems),
+      staged: buildStagedWidget(context, summary, staged),
       rating: buildRatingWidget(context, figures),
       reviews: buildReviewsWidget(context, figures),
       downloads: buildDownloadsWidget(context, figures),

@@ -1,8 +1,8 @@
-import { and, asc, eq, ne, notInArray, type SQL } from "drizzle-orm";
+import { and, asc, eq, ne, not, notInArray, sql, type SQL } from "drizzle-orm";
 import { UNRESOLVED_STATUSES, type ItemSummary } from "../../domain/items";
 import type { Release } from "../../domain/records";
 import { compareVersions, findNextRelease } from "../../domain/releases";
-import { IS_STAGED_ITEM } from "../conditions";
+import { IS_STAGED_ITEM, IS_UNRESOLVED_ITEM } from "../conditions";
 import type { SqlHandle } from "../database";
 import { itemCounts, sumItemCounts } from "../itemTotals";
 import { readRecord } from "../readRecords";
@@ -51,16 +51,22 @@ export async function readNextRelease(
 export function readStagedItems(
   handle: SqlHandle,
   projectId: string,
+  limit?: number,
 ): Promise<ItemSummary[]> {
-  return readItems(handle, and(eq(items.projectId, projectId), IS_STAGED_ITEM));
+  return readItems(handle, isStagedIn(projectId), limit);
+}
+
+function isStagedIn(projectId: string): SQL {
+  return sql`(${eq(items.projectId, projectId)} and ${IS_STAGED_ITEM})`;
 }
 
 function readItems(
   handle: SqlHandle,
   condition: SQL | undefined,
+  limit?: number,
 ): Promise<ItemSummary[]> {
   const order = [asc(items.priority), asc(items.createdAt), asc(items.id)];
-  return readItemSummaries(handle, condition, order);
+  return readItemSummaries(handle, condition, order, limit);
 }
 
 export async function readReleaseItems(
@@ -77,6 +83,22 @@ export async function readReleaseItems(
     and(eq(items.releaseId, release.id), ne(items.status, "wontFix")),
   );
   return { staged, assigned: assigned.filter(item => !stagedIds.has(item.id)) };
+}
+
+/** The next release's first unresolved items: the staged ones, then the assigned ones. */
+export async function readRemainingItems(
+  handle: SqlHandle,
+  nextRelease: Release,
+  limit: number,
+): Promise<ItemSummary[]> {
+  const isStaged = isStagedIn(nextRelease.projectId);
+  const isAssigned = and(eq(items.releaseId, nextRelease.id), not(isStaged));
+  const remainingItems: ItemSummary[] = [];
+  for (const condition of [isStaged, isAssigned]) {
+    const isRemaining = and(condition, IS_UNRESOLVED_ITEM);
+    remainingItems.push(...(await readItems(handle, isRemaining, limit)));
+  }
+  return remainingItems.slice(0, limit);
 }
 
 type ProgressGroup = ReleaseProgress & { releaseId: string; staged: boolean };
