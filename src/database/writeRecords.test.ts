@@ -1,3 +1,4 @@
+import { insertGeneratedItems } from "../../dev/sampleData/loadLargeData";
 import { openTestDatabase } from "../../test/createTestServices";
 import {
   insertComment,
@@ -6,6 +7,7 @@ import {
 } from "../../test/insertRecords";
 import { createTestClock } from "../../test/testClock";
 import { getRecordData, readEnvelopes, readRecord } from "./readRecords";
+import { items } from "./schema/tracker";
 import { RecordNotFoundError, writeRecords } from "./writeRecords";
 
 async function setUpItem(fields = {}) {
@@ -110,4 +112,11 @@ it("tells subscribers which records a commit changed", async () => {
       },
     ],
   ]);
+});
+
+it("deletes every item of a project that takes several batches", async () => {
+  const { database, projectId } = await setUpItem();
+  await insertGeneratedItems(database, projectId, 450);
+  await writeRecords(database, writer => writer.delete("project", [projectId]));
+  expect(await database.reader.$count(items)).toBe(0);
 });

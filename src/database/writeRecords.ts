@@ -1,6 +1,7 @@
 import isEqual from "fast-deep-equal";
 import { v4 as createUuid } from "uuid";
 import type { Envelope, RecordData, RecordType } from "../domain/records";
+import { splitIntoBatches } from "../domain/splitIntoBatches";
 import { removeUnstorableText } from "../domain/storableText";
 import { inList } from "./conditions";
 import type { Database, SqlHandle, Transaction } from "./database";
@@ -14,6 +15,9 @@ export class RecordNotFoundError extends Error {
     super(`No live ${type} record has the id ${id}`);
   }
 }
+
+/** The UI runs between statements, so this bounds the time for which a large edit blocks it. */
+const BATCH_SIZE = 200;
 
 export interface RecordInput<Type extends RecordType> {
   id: string;
@@ -76,6 +80,23 @@ export class RecordWriter {
     ids: string[],
     changes: Partial<RecordData<Type>>,
   ): Promise<void> {
+    for (const batchIds of splitIntoBatches(ids, BATCH_SIZE)) {
+      await this.updateBatch(type, batchIds, changes);
+    }
+  }
+
+  /** Deletes the records with their children and conflict copies. */
+  async delete(type: RecordType, ids: string[]): Promise<void> {
+    for (const batchIds of splitIntoBatches(ids, BATCH_SIZE)) {
+      await this.deleteBatch(type, batchIds);
+    }
+  }
+
+  private async updateBatch<Type extends RecordType>(
+    type: Type,
+    ids: string[],
+    changes: Partial<RecordData<Type>>,
+  ): Promise<void> {
     const records = await readRecords(this.handle, type, ids);
     const foundIds = new Set(records.map(record => record.id));
     const missingId = ids.find(id => !foundIds.has(id));
@@ -91,11 +112,7 @@ export class RecordWriter {
     );
   }
 
-  /** Deletes the records with their children and conflict copies. */
-  async delete(type: RecordType, ids: string[]): Promise<void> {
-    if (ids.length === 0) {
-      return;
-    }
+  private async deleteBatch(type: RecordType, ids: string[]): Promise<void> {
     for (const childType of RECORD_TYPES) {
       const { table, parent } = RECORD_TABLES[childType];
       if (parent?.type === type) {

@@ -1,14 +1,3 @@
-export function splitIntoBatches<Value>(
-  values: Value[],
-  batchSize: number,
-): Value[][] {
-  const batches: Value[][] = [];
-  for (let start = 0; start < values.length; start += batchSize) {
-    batches.push(values.slice(start, start + batchSize));
-  }
-  return batches;
-}
-
 export function groupByKey<Value, Key>(
   values: Value[],
   getKey: (value: Value) => Key,

@@ -6,7 +6,7 @@ import {
   USER_RECORD_TYPES,
   type UserRecordType,
 } from "../domain/recordSchemas";
-import { splitIntoBatches } from "./collections";
+import { splitIntoBatches } from "../domain/splitIntoBatches";
 import type { IncomingRecord } from "./importBatch";
 import type { Checkpoint } from "./task";
 

@@ -3,9 +3,9 @@ import { getAssetPath } from "../database/assetFiles";
 import type { Database } from "../database/database";
 import { toCalendarDate } from "../domain/calendarDates";
 import type { Project } from "../domain/records";
+import { splitIntoBatches } from "../domain/splitIntoBatches";
 import { TEMPORARY_DIRECTORY, type FileSystem } from "../platform/files";
 import { ZipWriter } from "./archive/zipWriter";
-import { splitIntoBatches } from "./collections";
 import {
   readItemContents,
   readProjectContents,
