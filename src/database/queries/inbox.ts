@@ -164,7 +164,14 @@ async function countNewReviews(handle: SqlHandle): Promise<number> {
   return row?.count ?? 0;
 }
 
-async function countBetaEntries(handle: SqlHandle): Promise<number> {
+/** Without `projectId`, of all projects. */
+export async function countBetaEntries(
+  handle: SqlHandle,
+  projectId?: string,
+): Promise<number> {
+  const isInScope = projectId
+    ? eq(betaFeedback.projectId, projectId)
+    : undefined;
   const [row] = await handle
     .select({
       count: countDistinct(
@@ -174,8 +181,8 @@ async function countBetaEntries(handle: SqlHandle): Promise<number> {
     .from(betaFeedback)
     .leftJoin(triageEntries, ON_BETA_TRIAGE)
     .leftJoin(items, ON_LINKED_ITEM)
-    .where(await buildUntriagedCondition(handle, betaFeedback));
-  const regressions = await readRegressions(handle);
+    .where(and(isInScope, await buildUntriagedCondition(handle, betaFeedback)));
+  const regressions = await readRegressions(handle, isInScope);
   return (row?.count ?? 0) + regressions.length;
 }
 

@@ -12,6 +12,8 @@ import type { VersionTimeline } from "../../domain/versions";
 import type { SqlHandle } from "../database";
 import { betaFeedback } from "../schema/store";
 import { readAnalyticsDays } from "./analytics";
+import { TRIAGE_RECORD_TYPES } from "./feedbackSql";
+import { countBetaEntries } from "./inbox";
 import { readPerformancePoints } from "./performance";
 import {
   readLastReportDate,
@@ -36,6 +38,8 @@ export async function readRecentProceeds(
 export interface StoreHighlights {
   conversionRate: number | null;
   betaReportCount: number;
+  /** The project's beta entries in the Inbox. */
+  newBetaCount: number;
   launchTime: Measurement | null;
   /** The version that the store is working on, or else the live one. */
   currentVersion: VersionTimeline | null;
@@ -46,6 +50,7 @@ export const HIGHLIGHT_RECORD_TYPES: RecordType[] = [
   "betaFeedback",
   "perfMetric",
   "versionState",
+  ...TRIAGE_RECORD_TYPES,
 ];
 
 async function readLaunchTime(
@@ -80,6 +85,7 @@ export async function readStoreHighlights(
       betaFeedback,
       eq(betaFeedback.projectId, projectId),
     ),
+    newBetaCount: await countBetaEntries(handle, projectId),
     launchTime: await readLaunchTime(handle, projectId),
     currentVersion:
       timelines.find(({ stage }) => stage !== "preparing") ??

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { insertCrash } from "../../../test/insertFeedback";
 import { insertProject, insertRelease } from "../../../test/insertRecords";
 import {
   insertAnalyticsDays,
@@ -14,8 +15,9 @@ import {
 async function arrangeProject() {
   const { services, database } = await createTestDevice();
   const projectId = await insertProject(database, { storeAppId: "6450000001" });
-  const openScreen = (name: "Analytics" | "Performance" | "Versions") =>
-    renderApp(services, { name, params: { projectId } });
+  const openScreen = (
+    name: "Analytics" | "Performance" | "Versions" | "ProjectOverview",
+  ) => renderApp(services, { name, params: { projectId } });
   return { database, projectId, openScreen };
 }
 
@@ -75,4 +77,14 @@ test("offers to mark the release of a live version", async () => {
   await pressButton("Mark released");
 
   expect(await screen.findByText(/Mark 2\.4/)).toBeOnTheScreen();
+});
+
+test("counts only the project's new beta entries on the overview", async () => {
+  const { database, projectId, openScreen } = await arrangeProject();
+  await insertCrash(database, projectId);
+  await insertCrash(database, await insertProject(database));
+
+  await openScreen("ProjectOverview");
+
+  expect(await screen.findByText("1 new")).toBeOnTheScreen();
 });

@@ -84,14 +84,23 @@ export function useStoreRowValues(project: Project): RowValues {
     return values;
   }
 
-  const { conversionRate, betaReportCount, launchTime, currentVersion } =
-    highlights;
+  const {
+    conversionRate,
+    betaReportCount,
+    newBetaCount,
+    launchTime,
+    currentVersion,
+  } = highlights;
   if (conversionRate !== null) {
     values.analytics = t("trends.overview.conversion", {
       amount: rate.format(conversionRate),
     });
   }
-  if (betaReportCount > 0) {
+  if (newBetaCount > 0) {
+    values.beta = t("trends.overview.betaNew", {
+      amount: count.format(newBetaCount),
+    });
+  } else if (betaReportCount > 0) {
     values.beta = t("trends.overview.betaReports", {
       count: betaReportCount,
       amount: count.format(betaReportCount),
