@@ -53,6 +53,8 @@ export const ON_LINKED_ITEM = eq(items.id, triageEntries.itemId);
 
 export const ON_SHIPPED_RELEASE = and(
   eq(releases.id, items.releaseId),
+  // An item that moved to another app fixes nothing in this one.
+  eq(releases.projectId, triageEntries.projectId),
   eq(releases.state, "released"),
   isNotNull(releases.releasedAt),
   ne(items.status, "wontFix"),

@@ -264,6 +264,17 @@ describe("fixed reviews", () => {
     expect(await readInbox(database)).toEqual([]);
   });
 
+  it("announces nothing when the item shipped in another app", async () => {
+    const { database, projectId } = await createProject();
+    const review = await insertReview(database, projectId);
+    const otherProjectId = await insertProject(database);
+    const itemId = await insertItem(database, otherProjectId, { staged: true });
+    await linkFeedback(database, getReviewKey(review), itemId);
+    const releaseId = await insertRelease(database, otherProjectId);
+    await markReleased(database, releaseId, "resolve", CHANGELOG_TEXT);
+    expect(await readInbox(database)).toEqual([]);
+  });
+
   it("announces nothing for an item of a planned release", async () => {
     const { database, projectId, linkNewItem } = await createProject();
     const releaseId = await insertRelease(database, projectId);
