@@ -2,6 +2,7 @@ import {
   useEffect,
   useLayoutEffect,
   useRef,
+  useState,
   type PropsWithChildren,
   type ReactNode,
 } from "react";
@@ -36,6 +37,8 @@ import { Overlay } from "./Overlay";
 
 const CLOSE_DISTANCE = 80;
 const CLOSE_VELOCITY = 800;
+/** The title does not scroll, so it must leave room for the content. */
+const MAX_TITLE_SCALE = 1.6;
 
 export interface SheetProps {
   title: string;
@@ -58,9 +61,55 @@ function SheetTitle({ title }: { title: string }): ReactNode {
     return () => clearTimeout(timer);
   }, [system]);
   return (
-    <AppText ref={titleRef} role="heading" variant="title" numberOfLines={3}>
+    <AppText
+      ref={titleRef}
+      role="heading"
+      variant="title"
+      numberOfLines={3}
+      maxFontSizeMultiplier={MAX_TITLE_SCALE}>
       {title}
     </AppText>
+  );
+}
+
+function SheetBody({
+  footer,
+  children,
+}: PropsWithChildren<Pick<SheetProps, "footer">>): ReactNode {
+  const styles = useStyles();
+  const { isWide } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The two heights are rounded to pixels separately.
+  const isOverflowing = contentHeight - viewportHeight > 1;
+  const bottomPadding = {
+    paddingBottom: isWide ? SPACING.lg : bottom + SPACING.md,
+  };
+  return (
+    <>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_, height) => setContentHeight(height)}
+        style={styles.scroller}
+        contentContainerStyle={[styles.content, !footer && bottomPadding]}>
+        {children}
+      </ScrollView>
+      {!!footer && (
+        <Row
+          gap="sm"
+          wraps
+          style={[
+            styles.footer,
+            isOverflowing && styles.divided,
+            bottomPadding,
+          ]}>
+          {footer}
+        </Row>
+      )}
+    </>
   );
 }
 
@@ -73,7 +122,6 @@ function SheetPanel({
 }: PropsWithChildren<SheetProps>): ReactNode {
   const styles = useStyles();
   const { isWide } = useLayout();
-  const { bottom } = useSafeAreaInsets();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: dragOffset.value }],
@@ -97,11 +145,7 @@ function SheetPanel({
       <Animated.View
         role="dialog"
         aria-label={title}
-        style={[
-          styles.panel,
-          isWide ? styles.dialog : { paddingBottom: bottom + SPACING.md },
-          dragStyle,
-        ]}>
+        style={[styles.panel, isWide && styles.dialog, dragStyle]}>
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
             {!isWide && <View style={styles.grabber} />}
@@ -111,18 +155,7 @@ function SheetPanel({
             </Row>
           </View>
         </GestureDetector>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroller}
-          contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-        {!!footer && (
-          <Row gap="sm" wraps style={styles.footer}>
-            {footer}
-          </Row>
-        )}
+        <SheetBody footer={footer}>{children}</SheetBody>
       </Animated.View>
     </Animated.View>
   );
@@ -185,7 +218,7 @@ const useStyles = createThemedStyles(({ colors, backdrop }) => ({
   },
   dialog: {
     paddingTop: SPACING.sm,
-    paddingBottom: SPACING.lg,
+    overflow: "hidden",
     borderRadius: RADII.sheet,
     borderWidth: 1,
   },
@@ -203,6 +236,16 @@ const useStyles = createThemedStyles(({ colors, backdrop }) => ({
     paddingVertical: SPACING.md,
   },
   scroller: { flexGrow: 0 },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+  content: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.xs,
+  },
+  footer: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderColor: "transparent",
+  },
+  divided: { borderColor: colors.border },
 }));

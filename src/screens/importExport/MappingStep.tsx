@@ -43,6 +43,7 @@ function DateOrderSection({
   }
   const options = (["dayFirst", "monthFirst"] as const).map(order => ({
     value: order,
+    icon: "calendar-day" as const,
     label: formatLongDate(parseDate(value, order)?.calendarDate ?? ""),
   }));
   return (

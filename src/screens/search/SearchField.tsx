@@ -12,12 +12,14 @@ const MAX_QUERY_LENGTH = 200;
 interface SearchFieldProps {
   value: string;
   placeholder: string;
+  autoFocus?: boolean;
   onChange(value: string): void;
 }
 
 export function SearchField({
   value,
   placeholder,
+  autoFocus,
   onChange,
 }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +28,7 @@ export function SearchField({
     <Row grows style={styles.field}>
       <Icon name="magnifying-glass" color="textMuted" />
       <PlainInput
-        autoFocus
+        autoFocus={autoFocus}
         role="searchbox"
         label={t("data.search.label")}
         placeholder={placeholder}

@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { CARD_PADDING } from "../../components/Card";
 import { Icon } from "../../components/Icon";
-import { ItemRow } from "../../components/ItemRow";
 import { ProjectIcon } from "../../components/ProjectIcon";
 import { Column, Row } from "../../components/Stack";
 import { Stars } from "../../components/Stars";
@@ -16,9 +15,10 @@ import {
   findTermsOutside,
 } from "../../database/search/highlightMatches";
 import type { SearchResult } from "../../database/search/searchRecords";
+import { useLayout } from "../../hooks/useLayout";
 import { joinDetails } from "../../i18n/joinDetails";
 import { useFormatters } from "../../state/contexts";
-import { SPACING } from "../../theme/tokens";
+import { SPACING, TYPOGRAPHY } from "../../theme/tokens";
 import { HighlightedText } from "./HighlightedText";
 
 const LEADING_SIZE = 22;
@@ -43,10 +43,14 @@ function ResultLayout({
   onPress,
   children,
 }: PropsWithChildren<ResultLayoutProps>): ReactNode {
+  const { fontScale } = useLayout();
+  const titleLineHeight = TYPOGRAPHY.bodyMedium.lineHeight * fontScale;
   const excerpt = findExcerpt(text, findTermsOutside(title, terms));
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <View style={styles.leading}>{leading}</View>
+      <View style={[styles.leading, { height: titleLineHeight }]}>
+        {leading}
+      </View>
       <Column grows gap="xs">
         <HighlightedText variant="bodyMedium" text={title} terms={terms} />
         {excerpt !== undefined && (
@@ -116,10 +120,6 @@ export function SearchResultRow({
     );
   }
   const { item, comment } = result;
-  const openItem = (): void => navigate("ItemDetail", { itemId: item.id });
-  if (terms.length === 0) {
-    return <ItemRow item={item} showsKind onPress={openItem} />;
-  }
   const otherTexts = [
     ...item.tags.map(tag => `#${tag}`),
     item.body,
@@ -140,7 +140,7 @@ export function SearchResultRow({
         comment ? t("data.search.comment") : t(`common.kind.${item.kind}`),
         formatAge((comment ?? item).updatedAt),
       ]}
-      onPress={openItem}
+      onPress={() => navigate("ItemDetail", { itemId: item.id })}
     />
   );
 }
@@ -154,7 +154,6 @@ const styles = StyleSheet.create({
   },
   leading: {
     width: LEADING_SIZE,
-    height: LEADING_SIZE,
     alignItems: "center",
     justifyContent: "center",
   },

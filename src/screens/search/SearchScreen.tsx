@@ -70,6 +70,7 @@ export function SearchScreen({
             onPress={navigation.goBack}
           />
           <SearchField
+            autoFocus
             value={text}
             placeholder={
               projectName

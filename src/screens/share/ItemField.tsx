@@ -1,13 +1,16 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "../../components/AppText";
+import { Card } from "../../components/Card";
+import { KIND_APPEARANCE } from "../../components/itemAppearance";
 import { QueryView } from "../../components/QueryView";
 import { SheetRow } from "../../components/sheets/SheetRow";
-import { StatusGlyph } from "../../components/StatusGlyph";
 import { TextField } from "../../components/TextField";
 import { readRecentItems } from "../../database/queries/recentRecords";
 import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
+import { joinDetails } from "../../i18n/joinDetails";
+import { SPACING } from "../../theme/tokens";
 
 const ITEM_LIMIT = 30;
 
@@ -57,22 +60,32 @@ export function ItemField({
               {t(titlePart ? "system.share.noMatches" : "system.share.noItems")}
             </AppText>
           ) : (
-            <View role="radiogroup">
-              {items.map(item => (
-                <SheetRow
-                  key={item.id}
-                  role="radio"
-                  label={item.title}
-                  description={t(`common.kind.${item.kind}`)}
-                  leading={<StatusGlyph status={item.status} />}
-                  isChecked={item.id === itemId}
-                  onPress={() => onChange(item.id)}
-                />
-              ))}
-            </View>
+            <Card style={styles.card}>
+              <View role="radiogroup">
+                {items.map(item => (
+                  <SheetRow
+                    key={item.id}
+                    role="radio"
+                    label={item.title}
+                    description={joinDetails(
+                      t(`common.status.${item.status}`),
+                      t(`common.kind.${item.kind}`),
+                    )}
+                    icon={KIND_APPEARANCE[item.kind].icon}
+                    iconColor={KIND_APPEARANCE[item.kind].iconColor}
+                    isChecked={item.id === itemId}
+                    onPress={() => onChange(item.id)}
+                  />
+                ))}
+              </View>
+            </Card>
           )
         }
       </QueryView>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.xs },
+});

@@ -38,14 +38,10 @@ export function SyncSettingsScreen(): ReactNode {
             <ListRow
               icon="cloud-arrow-up"
               title={t("sync.settings.pending")}
-              value={
-                pending > 0
-                  ? t("sync.settings.changeCount", {
-                      count: pending,
-                      amount: formatNumber(pending),
-                    })
-                  : t("common.none")
-              }
+              value={t("sync.settings.changeCount", {
+                count: pending,
+                amount: formatNumber(pending),
+              })}
             />
             <RecoveredEditsRow />
           </RowGroup>

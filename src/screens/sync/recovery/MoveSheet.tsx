@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "../../../components/AppText";
 import { Sheet } from "../../../components/sheets/Sheet";
 import { SheetRow } from "../../../components/sheets/SheetRow";
-import { Column } from "../../../components/Stack";
-import { TextField } from "../../../components/TextField";
+import { Column, Row } from "../../../components/Stack";
 import {
   listMoveTargets,
   type MoveTarget,
 } from "../../../database/queries/recoveredEdits";
 import { useDatabaseQuery } from "../../../hooks/useDatabaseQuery";
+import { SearchField } from "../../search/SearchField";
 import { RECORD_ICONS, shortenLabel } from "../recordAppearance";
 
 const MAX_TARGET_COUNT = 20;
@@ -46,13 +46,13 @@ export function MoveSheet({
           : "sync.orphan.moveToItem",
       )}
       onClose={onClose}>
-      <TextField
-        label={t("sync.orphan.search")}
-        value={text}
-        autoCorrect={false}
-        returnKeyType="search"
-        onChangeText={setText}
-      />
+      <Row>
+        <SearchField
+          value={text}
+          placeholder={t("sync.orphan.search")}
+          onChange={setText}
+        />
+      </Row>
       <Column>
         {targets?.map(target => (
           <SheetRow

@@ -15,7 +15,7 @@ export function RecoveredEditsRow(): ReactNode {
       icon="clock-rotate-left"
       iconColor={count > 0 ? "warningIcon" : undefined}
       title={t("sync.recovered.title")}
-      value={count > 0 ? formatNumber(count) : t("common.none")}
+      value={formatNumber(count)}
       onPress={() => navigation.navigate("RecoveredEdits")}
     />
   );
