@@ -9,6 +9,7 @@ import {
   WIDGET_REVIEW,
 } from "../support/feedback";
 import {
+  expect,
   fillField,
   openSampleProject,
   openTab,
@@ -32,11 +33,14 @@ captureScreens("inbox", async (page, capture) => {
   await capture("inbox-no-match");
   await pressButton(page, "Show all");
   const dismissButton = page.getByRole("button", { name: "Dismiss" }).first();
+  const allFilter = page.getByRole("radio", { name: /^All/ });
   await dismissButton.waitFor();
   while (await dismissButton.isVisible()) {
+    const previousLabel = await allFilter.innerText();
     await dismissButton.click();
-    await capture("inbox-zero");
+    await expect(page.getByText(previousLabel, { exact: true })).toBeHidden();
   }
+  await capture("inbox-zero");
 });
 
 captureScreens("inbox states", async (page, capture) => {

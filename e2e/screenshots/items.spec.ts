@@ -1,10 +1,12 @@
 import {
+  createItem,
   chooseOption,
   attachFiles,
   dragRow,
   getRow,
   openBugList,
 } from "../support/items";
+import { releaseNextVersion } from "../support/feedback";
 import {
   createProject,
   fillField,
@@ -12,6 +14,11 @@ import {
   pressButton,
 } from "../support/test";
 import { captureScreens } from "./captureScreens";
+
+const MISSING_ID = "00000000-0000-4000-8000-000000000000";
+
+const LONG_TITLE =
+  "TideTimelineProvider.getTimeline(for:in:completion:) returns yesterday’s entries when the phone stays locked across midnight in Low Power Mode while travelling between time zones";
 
 const RICH_BODY = `## What happens
 The **medium** widget shows *yesterday’s* tide. See [the docs](https://example.com).
@@ -126,4 +133,32 @@ captureScreens("item composer", async (page, capture) => {
   await page.evaluate(() => (globalThis.databaseFault = "write"));
   await pressButton(page, "Save");
   await capture("item-composer-failed");
+});
+
+captureScreens("item states", async (page, capture) => {
+  for (const recordType of ["item", "project"]) {
+    await page.goto(`/?link=fixfinch://${recordType}/${MISSING_ID}`);
+    await page.getByText("No longer here").waitFor();
+    await capture(`${recordType}-deleted`);
+  }
+
+  await page.goto("/?seed=sample&link=fixfinch://new?title=Map");
+  await fillField(page, "Title", LONG_TITLE);
+  await pressButton(page, "Close");
+  await capture("projects-orphaned-draft");
+
+  await releaseNextVersion(page);
+  await pressButton(page, "Back");
+  await pressButton(page, "Back");
+  await createItem(page, LONG_TITLE);
+  await openBugList(page);
+  await capture("item-list-long-title-and-shipped");
+  await getRow(page, "TideTimelineProvider").click();
+  await capture("item-detail-long-title");
+
+  const { width, height } = page.viewportSize()!;
+  await page.setViewportSize({ width: height, height: width });
+  await capture("item-detail-rotated");
+  await pressButton(page, "Back");
+  await capture("item-list-rotated");
 });

@@ -1,9 +1,17 @@
 import {
+  openSampleInbox,
   pressCardButton,
+  releaseNextVersion,
+  returnToTabs,
   STATION_CRASH,
   WIDGET_REVIEW,
 } from "../support/feedback";
-import { fillField, openSampleProject, pressButton } from "../support/test";
+import {
+  fillField,
+  openSampleProject,
+  openTab,
+  pressButton,
+} from "../support/test";
 import { captureScreens } from "./captureScreens";
 
 captureScreens("reviews", async (page, capture) => {
@@ -62,4 +70,34 @@ captureScreens("feedback states", async (page, capture) => {
     await pressButton(page, row);
     await capture(name);
   }
+});
+
+captureScreens("reply states", async (page, capture) => {
+  await openSampleProject(page);
+  await pressButton(page, /^Reviews/);
+  await pressCardButton(page, WIDGET_REVIEW, "Reply");
+  await fillField(page, "Your reply", "Sorry about that! A fix is on its way.");
+  await pressButton(page, "Send");
+  await pressCardButton(page, WIDGET_REVIEW, "File bug");
+  await pressButton(page, "Stage for next release");
+  await returnToTabs(page);
+  await releaseNextVersion(page);
+  await pressButton(page, "Tell them");
+  await pressCardButton(page, WIDGET_REVIEW, "Tell them it’s fixed");
+  await page.getByText("This replaces your earlier reply").waitFor();
+  await capture("reply-replaces");
+
+  await openSampleInbox(page);
+  await openTab(page, "Settings");
+  await pressButton(page, /^Last refresh/);
+  await pressButton(page, "Remove key");
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: /^Remove/ })
+    .click();
+  await returnToTabs(page);
+  await openTab(page, "Inbox");
+  await pressCardButton(page, WIDGET_REVIEW, "Reply");
+  await page.getByText("This device can’t send replies").waitFor();
+  await capture("reply-no-key");
 });

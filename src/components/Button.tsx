@@ -1,6 +1,13 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
-import { RADII, SPACING, TOUCH_TARGET, type ColorName } from "../theme/tokens";
+import {
+  HEADER_MAX_FONT_SCALE,
+  MAX_FONT_SCALE,
+  RADII,
+  SPACING,
+  TOUCH_TARGET,
+  type ColorName,
+} from "../theme/tokens";
 import { createThemedStyles, useTheme } from "../theme/useTheme";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -25,7 +32,7 @@ interface BaseButtonProps {
 export interface ButtonProps extends BaseButtonProps {
   icon?: IconName;
   isLoading?: boolean;
-  /** The height of a header's buttons. */
+  /** The height and text size of a header's buttons. */
   isCompact?: boolean;
   /** Shares a row's width with its siblings. */
   grows?: boolean;
@@ -61,7 +68,13 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={14} color={color} />
       )}
-      <AppText variant="bodyStrong" color={color} isCentered>
+      <AppText
+        variant="bodyStrong"
+        color={color}
+        isCentered
+        maxFontSizeMultiplier={
+          isCompact ? HEADER_MAX_FONT_SCALE : MAX_FONT_SCALE
+        }>
         {label}
       </AppText>
     </Touchable>

@@ -19,6 +19,8 @@ export interface ChipProps {
   isSelected?: boolean;
   /** An unset property. */
   isMuted?: boolean;
+  /** Allows a second line, for an action whose label must be read whole. */
+  wraps?: boolean;
   role?: Extract<Role, "button" | "checkbox" | "radio">;
   disabled?: boolean;
   onPress(): void;
@@ -33,6 +35,7 @@ export function Chip({
   trailingIcon,
   isSelected = false,
   isMuted,
+  wraps,
   role = "button",
   disabled,
   onPress,
@@ -59,7 +62,7 @@ export function Chip({
         <AppText
           variant="labelMedium"
           color={isSelected ? "onAccent" : textColor}
-          numberOfLines={1}>
+          numberOfLines={wraps ? 2 : 1}>
           {label}
         </AppText>
         {trailingIcon && (
@@ -109,6 +112,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: "center",
     gap: 6,
     paddingHorizontal: 14,
+    paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.border,

@@ -2,12 +2,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { isStaged, isUnresolved, type ItemSummary } from "../domain/items";
+import { useLayout } from "../hooks/useLayout";
 import { useFormatters } from "../state/contexts";
-import { SPACING } from "../theme/tokens";
+import { SPACING, TYPOGRAPHY } from "../theme/tokens";
 import { AppText } from "./AppText";
 import { Badge } from "./Badge";
 import { CARD_PADDING } from "./Card";
 import { KIND_APPEARANCE, PRIORITY_COLORS } from "./itemAppearance";
+import { ShippedBadge } from "./ShippedBadge";
 import { Column, Row } from "./Stack";
 import { StatusGlyph } from "./StatusGlyph";
 import { SyncStateBadge } from "./SyncStateBadge";
@@ -19,8 +21,8 @@ interface ItemRowContentProps {
   item: ItemSummary;
   /** For a list that mixes kinds. */
   showsKind?: boolean;
-  /** For a list in which every item is staged. */
-  hidesStaged?: boolean;
+  /** Hides the staged and shipped badges, for a release's own list. */
+  hidesReleaseState?: boolean;
   /** Replaces the status glyph. */
   leading?: ReactNode;
 }
@@ -28,32 +30,39 @@ interface ItemRowContentProps {
 export function ItemRowContent({
   item,
   showsKind,
-  hidesStaged,
+  hidesReleaseState,
   leading,
 }: ItemRowContentProps): ReactNode {
   const { t } = useTranslation();
   const { formatAge } = useFormatters();
+  const { fontScale, hasLargeText } = useLayout();
   const { kind, priority, severity, source } = item;
+  const firstLine = { height: TYPOGRAPHY.bodyMedium.lineHeight * fontScale };
+  const age = (
+    <Row style={firstLine}>
+      <AppText variant="caption" color="textMuted">
+        {formatAge(item.updatedAt)}
+      </AppText>
+    </Row>
+  );
   return (
     <View style={styles.row}>
-      <View
+      <Row
         role="img"
         aria-label={t(`common.status.${item.status}`)}
-        style={styles.glyph}>
+        style={firstLine}>
         {leading ?? <StatusGlyph status={item.status} />}
-      </View>
+      </Row>
       <Column grows gap="xs">
         <Row gap="sm" style={styles.titleLine}>
           <AppText
             variant="bodyMedium"
             color={isUnresolved(item) || isStaged(item) ? "text" : "textMuted"}
             grows
-            numberOfLines={2}>
+            numberOfLines={hasLargeText ? 4 : 2}>
             {item.title}
           </AppText>
-          <AppText variant="caption" color="textMuted" style={styles.age}>
-            {formatAge(item.updatedAt)}
-          </AppText>
+          {!hasLargeText && age}
         </Row>
         <Row wraps style={styles.badges}>
           {showsKind && (
@@ -72,8 +81,11 @@ export function ItemRowContent({
               color={severity === "critical" ? "danger" : "textMuted"}
             />
           )}
-          {isStaged(item) && !hidesStaged && (
+          {isStaged(item) && !hidesReleaseState && (
             <Badge label={t("common.staged")} color="accent" />
+          )}
+          {item.releaseId !== null && !hidesReleaseState && (
+            <ShippedBadge releaseId={item.releaseId} />
           )}
           {(source === "review" || source === "beta") && (
             <Badge
@@ -85,6 +97,7 @@ export function ItemRowContent({
             <Badge key={tag} label={tag} />
           ))}
           <SyncStateBadge syncState={item.syncState} />
+          {hasLargeText && age}
         </Row>
       </Column>
     </View>
@@ -109,8 +122,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: SPACING.md,
   },
-  glyph: { paddingTop: 1 },
   titleLine: { alignItems: "flex-start" },
-  age: { flexShrink: 0, paddingTop: 3 },
   badges: { gap: 6 },
 });

@@ -4,7 +4,7 @@ import { SPACING, type ColorName } from "../theme/tokens";
 import { AppText } from "./AppText";
 import { CARD_PADDING } from "./Card";
 import { Icon, IconTile, type IconName } from "./Icon";
-import { Row } from "./Stack";
+import { SpreadRow } from "./Stack";
 import { Touchable } from "./Touchable";
 
 export interface ListRowProps {
@@ -44,7 +44,7 @@ export function ListRow({
       {icon && (
         <IconTile name={icon} color={isDestructive ? "danger" : iconColor} />
       )}
-      <Row grows wraps style={styles.texts}>
+      <SpreadRow grows>
         <View style={styles.titles}>
           <AppText
             variant="bodyMedium"
@@ -62,7 +62,7 @@ export function ListRow({
             {value}
           </AppText>
         )}
-      </Row>
+      </SpreadRow>
       {trailing === undefined ? chevron : trailing}
     </>
   );
@@ -84,6 +84,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 10,
   },
-  texts: { justifyContent: "space-between", columnGap: SPACING.md },
   titles: { flexShrink: 1 },
 });

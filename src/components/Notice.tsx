@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useLayout } from "../hooks/useLayout";
-import { SPACING, TOUCH_TARGET, type ColorName } from "../theme/tokens";
+import {
+  SPACING,
+  TOUCH_TARGET,
+  TYPOGRAPHY,
+  type ColorName,
+} from "../theme/tokens";
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
@@ -29,9 +34,12 @@ export function Notice({
   const { fontScale } = useLayout();
   // An action that would leave the text less room than this wraps under it.
   const textWidth = { flexBasis: MIN_TEXT_WIDTH * fontScale };
+  const titleHeight = { height: TYPOGRAPHY.labelMedium.lineHeight * fontScale };
   return (
     <Card style={styles.notice}>
-      <Icon name={icon} color={color} />
+      <Row style={message !== undefined && [styles.titleIcon, titleHeight]}>
+        <Icon name={icon} color={color} />
+      </Row>
       <Row grows wraps style={styles.content}>
         <Column
           accessible
@@ -62,6 +70,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingVertical: SPACING.xs,
   },
+  titleIcon: { alignSelf: "flex-start", marginTop: SPACING.sm },
   content: { columnGap: SPACING.md },
   texts: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
   action: {

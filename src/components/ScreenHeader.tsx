@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { SPACING, TOUCH_TARGET } from "../theme/tokens";
+import { HEADER_MAX_FONT_SCALE, SPACING, TOUCH_TARGET } from "../theme/tokens";
 import { AppText } from "./AppText";
 import { IconButton } from "./Button";
 import { Row } from "./Stack";
@@ -45,7 +45,7 @@ export function ScreenHeader({
             variant="heading"
             isCentered
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}>
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
             {title}
           </AppText>
         ) : (
@@ -57,7 +57,7 @@ export function ScreenHeader({
             color="textMuted"
             isCentered
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}>
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
             {subtitle}
           </AppText>
         )}
@@ -80,7 +80,7 @@ export function TabHeader({
         role="heading"
         variant="display"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
         style={styles.tabTitle}>
         {title}
       </AppText>

@@ -27,8 +27,14 @@ export function Row({
   );
 }
 
+/** Puts its children at the two ends of a line, and wraps them when they do not fit. */
+export function SpreadRow({ style, ...props }: StackProps): ReactNode {
+  return <Row wraps style={[styles.spread, style]} {...props} />;
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   wrapping: { flexWrap: "wrap" },
+  spread: { justifyContent: "space-between", columnGap: SPACING.md },
   growing: { flex: 1, minWidth: 0 },
 });

@@ -10,7 +10,7 @@ import { MAX_FONT_SCALE, RADII, SPACING, TYPOGRAPHY } from "../theme/tokens";
 import { createThemedStyles, useTheme } from "../theme/useTheme";
 import { AppText } from "./AppText";
 import { CARD_PADDING } from "./Card";
-import { Column } from "./Stack";
+import { Column, SpreadRow } from "./Stack";
 
 export interface PlainInputProps extends TextInputProps {
   /** Spoken by screen readers. */
@@ -62,12 +62,15 @@ export function FieldError({
 }
 
 export interface TextFieldProps extends PlainInputProps {
+  /** Shown at the end of the label's line. */
+  labelAccessory?: ReactNode;
   hint?: string;
   error?: string;
 }
 
 /** A framed input under its label, with its error or hint below. */
 export function TextField({
+  labelAccessory,
   hint,
   error,
   style,
@@ -79,13 +82,12 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Column gap="sm">
-      <AppText
-        aria-hidden
-        variant="labelMedium"
-        color="textMuted"
-        style={styles.note}>
-        {props.label}
-      </AppText>
+      <SpreadRow style={styles.note}>
+        <AppText aria-hidden variant="labelMedium" color="textMuted">
+          {props.label}
+        </AppText>
+        {labelAccessory}
+      </SpreadRow>
       <PlainInput
         style={[
           styles.framed,

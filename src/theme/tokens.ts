@@ -99,4 +99,6 @@ export const TOUCH_TARGET = 44;
 export const WIDE_LAYOUT_MIN_WIDTH = 768;
 export const MAX_TEXT_WIDTH = 680;
 export const MAX_FONT_SCALE = 2;
+/** Lower, because a header's title and buttons share one line. */
+export const HEADER_MAX_FONT_SCALE = 1.4;
 export const TRANSITION_MS = 200;

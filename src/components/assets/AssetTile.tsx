@@ -15,6 +15,8 @@ import { Touchable } from "../Touchable";
 import { useShareAsset } from "./useShareAsset";
 
 export const ASSET_TILE_SIZE = 76;
+/** Two tiles and their gap, which fits most file names. */
+const FILE_TILE_WIDTH = 2 * ASSET_TILE_SIZE + SPACING.sm;
 
 const STATUS_ICONS = {
   ready: "file-lines",
@@ -40,8 +42,8 @@ interface AssetTileProps {
 /** An image downloads when it is shown, and any other file on a tap. */
 export function AssetTile({
   asset,
-  width = ASSET_TILE_SIZE,
-  height = width,
+  width = isImageAsset(asset) ? ASSET_TILE_SIZE : FILE_TILE_WIDTH,
+  height = ASSET_TILE_SIZE,
   onOpenImage,
   onRemove,
 }: AssetTileProps): ReactNode {
@@ -122,6 +124,7 @@ export function AssetTile({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
+    maxWidth: "100%",
     overflow: "hidden",
     borderRadius: RADII.tile,
     borderWidth: 1,

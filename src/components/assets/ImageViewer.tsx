@@ -92,7 +92,12 @@ function ViewerContent({
         />
       ) : (
         <View style={styles.placeholder}>
-          <AssetTile asset={image} width={160} onOpenImage={onClose} />
+          <AssetTile
+            asset={image}
+            width={160}
+            height={160}
+            onOpenImage={onClose}
+          />
         </View>
       )}
       {lastIndex > 0 && (

@@ -6,7 +6,7 @@ import { AssetGallery } from "../../components/assets/AssetGallery";
 import { Card } from "../../components/Card";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
-import { Row } from "../../components/Stack";
+import { SpreadRow } from "../../components/Stack";
 import { readBetaEntry } from "../../database/queries/feedbackDetails";
 import { TRIAGE_RECORD_TYPES } from "../../database/queries/feedbackSql";
 import type { BetaGroup } from "../../domain/feedback";
@@ -29,12 +29,12 @@ function LatestReportCard({ group }: { group: BetaGroup }): ReactNode {
   const comment = report.comment.trim();
   return (
     <Card style={styles.card}>
-      <Row gap="sm" wraps style={styles.heading}>
+      <SpreadRow>
         <BetaKindBadge group={group} />
         <AppText variant="label" color="textMuted">
           {formatDateTime(report.createdDate)}
         </AppText>
-      </Row>
+      </SpreadRow>
       {/* Without an exception, the title would only repeat the comment. */}
       {(report.exceptionType !== null || comment === "") && (
         <AppText role="heading" variant="title" selectable>
@@ -111,5 +111,4 @@ export function BetaDetailScreen({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
-  heading: { justifyContent: "space-between" },
 });

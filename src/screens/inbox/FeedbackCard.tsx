@@ -5,10 +5,11 @@ import { AssetGallery } from "../../components/assets/AssetGallery";
 import { IconButton } from "../../components/Button";
 import { Card, CARD_PADDING } from "../../components/Card";
 import { Chip, ChipGroup } from "../../components/Chip";
-import { Column, Row } from "../../components/Stack";
+import { Row } from "../../components/Stack";
 import { Touchable } from "../../components/Touchable";
 import type { FeedbackEntry } from "../../domain/feedbackEntry";
 import type { Project } from "../../domain/records";
+import { useLayout } from "../../hooks/useLayout";
 import { SPACING } from "../../theme/tokens";
 import { BetaSummary } from "../beta/BetaSummary";
 import { ReviewSummary } from "../reviews/ReviewSummary";
@@ -33,27 +34,31 @@ function ActionChips({
   const isNewReview = "review" in entry && !entry.fix;
   const chipCount = isDismissible && !isNewReview ? 1 : main.length;
   return (
-    <Row style={styles.actions}>
-      <Column grows>
-        <ChipGroup>
-          {main.slice(0, chipCount).map(({ isEmphasized, ...action }) => (
-            <Chip key={action.label} {...action} isSelected={isEmphasized} />
-          ))}
-          {isDismissible && (
+    <View style={styles.actions}>
+      <ChipGroup>
+        {main.slice(0, chipCount).map(({ isEmphasized, ...action }) => (
+          <Chip
+            key={action.label}
+            {...action}
+            isSelected={isEmphasized}
+            wraps
+          />
+        ))}
+        {isDismissible && (
+          // These two wrap together, so that the menu button never has a line to itself.
+          <Row style={styles.trailingActions}>
             <Chip label={t("inbox.action.dismiss")} onPress={dismissEntry} />
-          )}
-        </ChipGroup>
-      </Column>
-      {isDismissible && (
-        <IconButton
-          variant="plain"
-          icon="ellipsis"
-          label={t("common.more")}
-          onPress={() => openMenu([...main.slice(chipCount), ...other])}
-        />
-      )}
+            <IconButton
+              variant="plain"
+              icon="ellipsis"
+              label={t("common.more")}
+              onPress={() => openMenu([...main.slice(chipCount), ...other])}
+            />
+          </Row>
+        )}
+      </ChipGroup>
       {sheet}
-    </Row>
+    </View>
   );
 }
 
@@ -64,11 +69,14 @@ function FeedbackCardContent({
   isSelected,
   onOpen,
 }: FeedbackCardProps): ReactNode {
+  const { hasLargeText } = useLayout();
   const [screenshot] = "group" in entry ? entry.group.report.screenshots : [];
   return (
     <Card isSelected={isSelected} style={styles.card}>
-      <Row style={styles.top}>
-        <Touchable onPress={() => onOpen(entry)} style={styles.summary}>
+      <Row wraps style={styles.top}>
+        <Touchable
+          onPress={() => onOpen(entry)}
+          style={[styles.summary, hasLargeText && styles.fullWidth]}>
           {"review" in entry ? (
             <ReviewSummary entry={entry} project={project} />
           ) : (
@@ -76,7 +84,9 @@ function FeedbackCardContent({
           )}
         </Touchable>
         {screenshot && (
-          <View key={screenshot.assetId} style={styles.screenshot}>
+          <View
+            key={screenshot.assetId}
+            style={hasLargeText ? styles.screenshotBelow : styles.screenshot}>
             <AssetGallery
               assets={[screenshot]}
               tileWidth={56}
@@ -99,10 +109,12 @@ const styles = StyleSheet.create({
   top: { alignItems: "flex-start" },
   summary: { flex: 1, padding: CARD_PADDING, paddingBottom: 6 },
   screenshot: { padding: CARD_PADDING, paddingLeft: 0, paddingBottom: 6 },
+  fullWidth: { flexBasis: "100%" },
+  screenshotBelow: { paddingHorizontal: CARD_PADDING, paddingVertical: 6 },
   actions: {
-    alignItems: "flex-start",
     paddingLeft: CARD_PADDING,
     paddingRight: SPACING.xs,
     paddingBottom: 10,
   },
+  trailingActions: { flexGrow: 1, justifyContent: "space-between" },
 });

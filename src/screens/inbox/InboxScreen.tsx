@@ -17,6 +17,7 @@ import { useDatabaseQuery, usePagedQuery } from "../../hooks/useDatabaseQuery";
 import { useInboxCounts } from "../../hooks/useInboxCount";
 import { useProjects } from "../../hooks/useProjects";
 import { useStoreRefresh } from "../../hooks/useStoreRefresh";
+import { HEADER_MAX_FONT_SCALE } from "../../theme/tokens";
 import { StoreDataGate } from "../storeConnection/StoreDataGate";
 import { CountFilterBar } from "./CountFilterBar";
 import { CARD_SKELETON, FeedbackList } from "./FeedbackList";
@@ -86,7 +87,11 @@ export function InboxScreen(): ReactNode {
       hasEntries={hasEntries}
       selectedEntry={selection.selectedEntry}>
       <TabHeader title={t("common.tabs.Inbox")}>
-        <AppText variant="caption" color="textMuted" numberOfLines={2}>
+        <AppText
+          variant="caption"
+          color="textMuted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
           {updatedLabel}
         </AppText>
       </TabHeader>

@@ -4,6 +4,7 @@ import { AppText } from "../../components/AppText";
 import { ProjectIcon } from "../../components/ProjectIcon";
 import { Column, Row } from "../../components/Stack";
 import type { Project } from "../../domain/records";
+import { useLayout } from "../../hooks/useLayout";
 import { joinDetails } from "../../i18n/joinDetails";
 import { useFormatters } from "../../state/contexts";
 
@@ -30,21 +31,24 @@ export function SummaryLayout({
   text,
 }: SummaryLayoutProps): ReactNode {
   const { formatAge } = useFormatters();
+  const { hasLargeText } = useLayout();
   return (
     <Column gap="sm">
+      {hasLargeText && badge && <Row>{badge}</Row>}
       <Row gap="sm">
         {project && <ProjectIcon project={project} size={22} />}
         <AppText variant="label" color="textMuted" grows numberOfLines={2}>
           {joinDetails(project?.name, origin)}
         </AppText>
-        {badge || (
-          <AppText variant="label" color="textMuted">
+        {!hasLargeText && badge}
+        {!badge && (
+          <AppText variant="label" color="textMuted" style={styles.age}>
             {formatAge(date)}
           </AppText>
         )}
       </Row>
-      <Row gap="md" style={styles.titleLine}>
-        <AppText variant="bodyMedium" grows numberOfLines={3}>
+      <Row gap="sm" wraps={hasLargeText} style={styles.titleLine}>
+        <AppText variant="bodyMedium" grows={!hasLargeText} numberOfLines={3}>
           {title}
         </AppText>
         {titleAccessory && <Row style={styles.accessory}>{titleAccessory}</Row>}
@@ -60,5 +64,6 @@ export function SummaryLayout({
 
 const styles = StyleSheet.create({
   titleLine: { alignItems: "flex-start" },
-  accessory: { minHeight: 22, maxWidth: "50%" },
+  accessory: { minHeight: 22, maxWidth: "100%" },
+  age: { flexShrink: 0 },
 });

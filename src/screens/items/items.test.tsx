@@ -58,6 +58,25 @@ function failWrites(database: Database) {
 }
 
 describe("list", () => {
+  it("names the version that an item shipped in, but not a planned one", async () => {
+    const { services, database, projectId, list } =
+      await createDeviceWithProject();
+    for (const [version, state] of [
+      ["2.4", "planned"],
+      ["2.3", "released"],
+    ] as const) {
+      const releaseId = await insertRelease(database, projectId, {
+        version,
+        state,
+      });
+      await insertItem(database, projectId, { releaseId });
+    }
+    await renderApp(services, list);
+    expect(await screen.findByText(/^Shipped in/)).toHaveTextContent(
+      "Shipped in 2.3",
+    );
+  });
+
   it("hides resolved items until the filter is cleared", async () => {
     const { services, list } = await createDeviceWithItem({
       status: "resolved",

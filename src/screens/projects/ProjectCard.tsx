@@ -7,10 +7,10 @@ import { Card } from "../../components/Card";
 import { MetricTile, MetricTileRow } from "../../components/MetricTile";
 import { ProgressBar } from "../../components/ProgressBar";
 import { ProjectIcon } from "../../components/ProjectIcon";
-import { Column, Row } from "../../components/Stack";
+import { Column, Row, SpreadRow } from "../../components/Stack";
 import type { ProjectSummary } from "../../database/queries/projectSummaries";
+import { useLayout } from "../../hooks/useLayout";
 import { useFormatters } from "../../state/contexts";
-import { SPACING } from "../../theme/tokens";
 import { useTargetDateText } from "../releases/useTargetDateText";
 import { DownloadsSparkline } from "../storeOverview/DownloadsSparkline";
 import { RatingTile } from "../storeOverview/RatingTile";
@@ -33,14 +33,14 @@ function NextReleaseLine({
   const { version, resolvedCount, itemCount } = release;
   return (
     <Column gap="sm">
-      <Row wraps style={styles.releaseLine}>
+      <SpreadRow>
         <AppText variant="labelMedium" numberOfLines={1}>
           {t("projects.next", { version })}
         </AppText>
         <AppText variant="label" color="textMuted">
           {targetDateText}
         </AppText>
-      </Row>
+      </SpreadRow>
       <ProgressBar fraction={resolvedCount / itemCount} />
     </Column>
   );
@@ -54,6 +54,7 @@ export function ProjectCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatNumber } = useFormatters();
+  const { hasLargeText } = useLayout();
   const { project } = summary;
   const description = describeProject(t, project);
   return (
@@ -74,7 +75,7 @@ export function ProjectCard({
             </AppText>
           )}
         </Column>
-        <DownloadsSparkline project={project} />
+        {!hasLargeText && <DownloadsSparkline project={project} />}
       </Row>
       <MetricTileRow>
         <MetricTile
@@ -96,5 +97,4 @@ export function ProjectCard({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  releaseLine: { justifyContent: "space-between", columnGap: SPACING.md },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { ProgressBar } from "../../components/ProgressBar";
-import { Row } from "../../components/Stack";
+import { Row, SpreadRow } from "../../components/Stack";
 import { SyncStateBadge } from "../../components/SyncStateBadge";
 import type { ReleaseProgress } from "../../database/queries/releases";
 import type { Release } from "../../domain/records";
@@ -46,22 +46,24 @@ export function ReleaseCard({
 
   return (
     <Card isSelected={isSelected} onPress={onPress}>
-      <Row gap="sm">
-        <AppText variant="title" grows numberOfLines={1}>
+      <SpreadRow>
+        <AppText variant="title" numberOfLines={1}>
           {release.version}
         </AppText>
-        <SyncStateBadge syncState={release.syncState} />
-        <ReleaseStateBadge state={release.state} />
-      </Row>
+        <Row gap="sm" wraps>
+          <SyncStateBadge syncState={release.syncState} />
+          <ReleaseStateBadge state={release.state} />
+        </Row>
+      </SpreadRow>
       {!isReleased && <ProgressBar fraction={resolvedCount / itemCount} />}
-      <Row gap="sm">
-        <AppText variant="label" color="textMuted" grows>
+      <SpreadRow>
+        <AppText variant="label" color="textMuted">
           {describeItems()}
         </AppText>
         <AppText variant="label" color="textMuted">
           {describeDate()}
         </AppText>
-      </Row>
+      </SpreadRow>
     </Card>
   );
 }

@@ -68,7 +68,7 @@ export function ReleaseContent({
         <ItemRow
           item={entry.item}
           showsKind
-          hidesStaged
+          hidesReleaseState
           onPress={() =>
             navigation.navigate("ItemDetail", { itemId: entry.item.id })
           }

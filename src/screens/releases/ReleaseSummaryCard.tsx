@@ -7,7 +7,7 @@ import { Card } from "../../components/Card";
 import { Markdown } from "../../components/markdown/Markdown";
 import { MetricTile, MetricTileRow } from "../../components/MetricTile";
 import { ProgressBar } from "../../components/ProgressBar";
-import { Row } from "../../components/Stack";
+import { Row, SpreadRow } from "../../components/Stack";
 import { SyncStateBadge } from "../../components/SyncStateBadge";
 import type { ReleaseDetails } from "../../database/queries/releases";
 import { countDaysBetween, toCalendarDate } from "../../domain/calendarDates";
@@ -49,11 +49,15 @@ export function ReleaseSummaryCard({
   return (
     <Card>
       <Row gap="sm">
-        <AppText role="heading" variant="display" grows>
-          {release.version}
-        </AppText>
-        <SyncStateBadge syncState={release.syncState} />
-        <ReleaseStateBadge state={release.state} />
+        <SpreadRow grows>
+          <AppText role="heading" variant="display">
+            {release.version}
+          </AppText>
+          <Row gap="sm" wraps>
+            <SyncStateBadge syncState={release.syncState} />
+            <ReleaseStateBadge state={release.state} />
+          </Row>
+        </SpreadRow>
         <IconButton
           icon="pen"
           label={t("releases.detail.edit")}

@@ -8,6 +8,7 @@ import { ProgressBar } from "../../components/ProgressBar";
 import { Column, Row } from "../../components/Stack";
 import { Stars } from "../../components/Stars";
 import type { ReviewCounts } from "../../database/queries/reviews";
+import { useLayout } from "../../hooks/useLayout";
 import { useFormatters } from "../../state/contexts";
 import { SPACING } from "../../theme/tokens";
 
@@ -19,6 +20,7 @@ export function RatingDistribution({
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { formatRating } = useValueFormats();
+  const { hasLargeText } = useLayout();
   const average =
     byRating.reduce((sum, { rating, count }) => sum + rating * count, 0) /
     total;
@@ -51,8 +53,11 @@ export function RatingDistribution({
           average: averageText,
           distribution,
         })}
-        gap="lg">
-        <Column gap="xs" style={styles.average}>
+        gap="lg"
+        wraps={hasLargeText}>
+        <Column
+          gap="xs"
+          style={hasLargeText ? styles.averageAbove : styles.average}>
           <AppText variant="display">{averageText}</AppText>
           <Stars rating={Math.round(average)} />
           <AppText variant="caption" color="textMuted">
@@ -80,6 +85,7 @@ export function RatingDistribution({
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.md },
   average: { maxWidth: "45%" },
+  averageAbove: { width: "100%" },
   numbers: { alignItems: "flex-end", paddingVertical: SPACING.xs / 2 },
   bars: { alignSelf: "stretch", justifyContent: "space-around" },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
-import { Row } from "../../components/Stack";
+import { SpreadRow } from "../../components/Stack";
 import { Stars } from "../../components/Stars";
 import type { Review } from "../../domain/records";
 import { joinDetails } from "../../i18n/joinDetails";
@@ -23,12 +23,12 @@ export function ReviewText({
   const { formatDate } = useFormatters();
   return (
     <Card style={styles.card}>
-      <Row gap="sm" wraps style={styles.heading}>
+      <SpreadRow>
         <Stars rating={review.rating} size={isCompact ? 12 : 15} />
         <AppText variant="label" color="textMuted">
           {formatDate(review.createdDate)}
         </AppText>
-      </Row>
+      </SpreadRow>
       {review.title !== "" && (
         <AppText
           role="heading"
@@ -54,5 +54,4 @@ export function ReviewText({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
-  heading: { justifyContent: "space-between" },
 });

@@ -98,7 +98,9 @@ function ItemRowWithSwipe({
             <AppText
               variant="captionMedium"
               color={staged ? "text" : "onAccent"}
-              isCentered>
+              isCentered
+              // Larger text would not fit in ACTION_WIDTH.
+              maxFontSizeMultiplier={1.2}>
               {stageLabel}
             </AppText>
           </View>
