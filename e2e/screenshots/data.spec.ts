@@ -40,7 +40,7 @@ captureScreens("backup", async (page, capture) => {
   await capture("restore-preview");
   await pressButton(page, /^Items/);
   await capture("restore-items");
-  await page.mouse.click(5, 5);
+  await pressButton(page, "Done");
   await pressButton(page, "Restore");
   await capture("restore-done");
 });

@@ -182,6 +182,7 @@ captureScreens("unsynced restore", async (page, capture) => {
   await pressButton(page, "Restore or import");
   await chooseImportFile(page, "fixfinch-backup.zip", archive);
   await getVisibleText(page, "Skipped").waitFor();
+  await getVisibleText(page, /^Signed in as/).waitFor({ state: "detached" });
   await capture("restore-unsynced");
 });
 

@@ -2,19 +2,11 @@ import {
   useEffect,
   useLayoutEffect,
   useRef,
-  useState,
   type PropsWithChildren,
   type ReactNode,
 } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Keyboard,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-  type Text,
-} from "react-native";
+import { Keyboard, Pressable, StyleSheet, View, type Text } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, {
@@ -34,6 +26,7 @@ import { createThemedStyles } from "../../theme/useTheme";
 import { AppText } from "../AppText";
 import { Row } from "../Stack";
 import { Overlay } from "./Overlay";
+import { SheetBody } from "./SheetBody";
 
 const CLOSE_DISTANCE = 80;
 const CLOSE_VELOCITY = 800;
@@ -69,47 +62,6 @@ function SheetTitle({ title }: { title: string }): ReactNode {
       maxFontSizeMultiplier={MAX_TITLE_SCALE}>
       {title}
     </AppText>
-  );
-}
-
-function SheetBody({
-  footer,
-  children,
-}: PropsWithChildren<Pick<SheetProps, "footer">>): ReactNode {
-  const styles = useStyles();
-  const { isWide } = useLayout();
-  const { bottom } = useSafeAreaInsets();
-  const [viewportHeight, setViewportHeight] = useState(Infinity);
-  const [contentHeight, setContentHeight] = useState(0);
-  // The two heights are rounded to pixels separately.
-  const isOverflowing = contentHeight - viewportHeight > 1;
-  const bottomPadding = {
-    paddingBottom: isWide ? SPACING.lg : bottom + SPACING.md,
-  };
-  return (
-    <>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
-        onContentSizeChange={(_, height) => setContentHeight(height)}
-        style={styles.scroller}
-        contentContainerStyle={[styles.content, !footer && bottomPadding]}>
-        {children}
-      </ScrollView>
-      {!!footer && (
-        <Row
-          gap="sm"
-          wraps
-          style={[
-            styles.footer,
-            isOverflowing && styles.divided,
-            bottomPadding,
-          ]}>
-          {footer}
-        </Row>
-      )}
-    </>
   );
 }
 
@@ -235,17 +187,4 @@ const useStyles = createThemedStyles(({ colors, backdrop }) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  scroller: { flexGrow: 0 },
-  content: {
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.xs,
-  },
-  footer: {
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-    borderColor: "transparent",
-  },
-  divided: { borderColor: colors.border },
 }));

@@ -5,10 +5,10 @@ import { KIND_APPEARANCE } from "../../components/itemAppearance";
 import { ListRow } from "../../components/ListRow";
 import { ProjectIcon } from "../../components/ProjectIcon";
 import { ITEM_KINDS } from "../../domain/items";
+import { shortenText } from "../../domain/shortenText";
 import { useProjects } from "../../hooks/useProjects";
 import type { ImportSession } from "../../importExport/importSession";
 import { ChoiceRow } from "./ChoiceRow";
-import { shortenText } from "./shortenText";
 import type { ImportFlow } from "./useImportFlow";
 
 /** Where a tracker's issues go. Each change makes a new preview. */

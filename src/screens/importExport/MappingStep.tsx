@@ -8,6 +8,8 @@ import { BottomBar, ScrollContent } from "../../components/Screen";
 import { Section } from "../../components/Section";
 import { StatusGlyph } from "../../components/StatusGlyph";
 import { ITEM_STATUSES } from "../../domain/items";
+import { shortenText } from "../../domain/shortenText";
+import { useLayout } from "../../hooks/useLayout";
 import { parseDate } from "../../importExport/trackers/parseDate";
 import type { Table } from "../../importExport/trackers/parseTable";
 import {
@@ -22,7 +24,6 @@ import {
 } from "../../importExport/trackers/tableMapping";
 import { useFormatters } from "../../state/contexts";
 import { ChoiceRow } from "./ChoiceRow";
-import { shortenText } from "./shortenText";
 
 interface MappingProps {
   table: Table;
@@ -96,6 +97,7 @@ function StatusSection({ table, mapping, onChange }: MappingProps): ReactNode {
 
 function ColumnSection({ table, mapping, onChange }: MappingProps): ReactNode {
   const { t } = useTranslation();
+  const { isWide } = useLayout();
   const sampleValues = useMemo(
     () => table.headers.map((_, index) => findSampleValue(table, index)),
     [table],
@@ -125,7 +127,7 @@ function ColumnSection({ table, mapping, onChange }: MappingProps): ReactNode {
                   shortenText(table.headers[index] ?? "") ||
                   t("data.mapping.unnamedColumn", { number: index + 1 })
                 }
-                subtitle={shortenText(sampleValue, 22)}
+                subtitle={shortenText(sampleValue, isWide ? 60 : 22)}
                 options={options}
                 value={mapping.columns[index]}
                 onSelect={field =>

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Section } from "../../components/Section";
+import { shortenText } from "../../domain/shortenText";
 import { useFormatters } from "../../state/contexts";
 import { ExpandableRows } from "./ExpandableRows";
-import { shortenText } from "./shortenText";
 import { useProblemMessage, type Problem } from "./useProblemMessage";
 
 /** Lists records with the reason why each is skipped or adjusted. */

@@ -1,15 +1,16 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Button } from "../../components/Button";
 import { RowGroup } from "../../components/Card";
 import type { IconName } from "../../components/Icon";
 import { ListRow } from "../../components/ListRow";
 import { Sheet } from "../../components/sheets/Sheet";
 import type { UserRecordType } from "../../domain/recordSchemas";
+import { shortenText } from "../../domain/shortenText";
 import { groupByKey } from "../../importExport/collections";
 import type { PreviewRecord } from "../../importExport/previewImport";
 import { useFormatters } from "../../state/contexts";
 import { ExpandableRows } from "./ExpandableRows";
-import { shortenText } from "./shortenText";
 
 const TYPE_ICONS: Record<UserRecordType, IconName> = {
   project: "layer-group",
@@ -30,6 +31,7 @@ export function RecordSummary({
   const { formatNumber } = useFormatters();
   const [listedType, setListedType] = useState<UserRecordType>();
   const recordsByType = groupByKey(records, record => record.type);
+  const closeList = (): void => setListedType(undefined);
   return (
     <>
       <RowGroup>
@@ -49,7 +51,15 @@ export function RecordSummary({
       {listedType && (
         <Sheet
           title={t(`data.types.${listedType}`)}
-          onClose={() => setListedType(undefined)}>
+          footer={
+            <Button
+              grows
+              variant="secondary"
+              label={t("common.done")}
+              onPress={closeList}
+            />
+          }
+          onClose={closeList}>
           <ExpandableRows
             entries={recordsByType.get(listedType) ?? []}
             initialRowCount={20}

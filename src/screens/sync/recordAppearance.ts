@@ -1,5 +1,6 @@
 import type { IconName } from "../../components/Icon";
 import type { RecoverableType } from "../../domain/recoveredEdits";
+import { shortenText } from "../../domain/shortenText";
 
 export const RECORD_ICONS: Record<RecoverableType, IconName> = {
   project: "layer-group",
@@ -13,8 +14,5 @@ const MAX_LABEL_LENGTH = 80;
 
 /** A comment's label is its whole text. */
 export function shortenLabel(label: string): string {
-  const characters = [...label.replace(/\s+/g, " ")];
-  return characters.length > MAX_LABEL_LENGTH
-    ? `${characters.slice(0, MAX_LABEL_LENGTH).join("")}…`
-    : characters.join("");
+  return shortenText(label, MAX_LABEL_LENGTH);
 }
