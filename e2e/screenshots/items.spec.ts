@@ -6,7 +6,7 @@ import {
   getRow,
   openBugList,
 } from "../support/items";
-import { releaseNextVersion } from "../support/feedback";
+import { releaseNextVersion, returnToTabs } from "../support/feedback";
 import {
   createProject,
   fillField,
@@ -148,17 +148,20 @@ captureScreens("item states", async (page, capture) => {
   await capture("projects-orphaned-draft");
 
   await releaseNextVersion(page);
-  await pressButton(page, "Back");
-  await pressButton(page, "Back");
+  await returnToTabs(page);
+  await pressButton(page, /Tide Log/);
   await createItem(page, LONG_TITLE);
   await openBugList(page);
   await capture("item-list-long-title-and-shipped");
+
+  const viewport = page.viewportSize()!;
+  await page.setViewportSize({
+    width: viewport.height,
+    height: viewport.width,
+  });
+  await page.getByText("Bug added").waitFor({ state: "detached" });
+  await capture("item-list-rotated");
+  await page.setViewportSize(viewport);
   await getRow(page, "TideTimelineProvider").click();
   await capture("item-detail-long-title");
-
-  const { width, height } = page.viewportSize()!;
-  await page.setViewportSize({ width: height, height: width });
-  await capture("item-detail-rotated");
-  await pressButton(page, "Back");
-  await capture("item-list-rotated");
 });

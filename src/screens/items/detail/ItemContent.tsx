@@ -8,6 +8,7 @@ import { Button } from "../../../components/Button";
 import { ChipGroup } from "../../../components/Chip";
 import { Markdown } from "../../../components/markdown/Markdown";
 import { BottomBar, ScrollContent } from "../../../components/Screen";
+import { ShippedBadge } from "../../../components/ShippedBadge";
 import { Column, Row } from "../../../components/Stack";
 import { SyncStateBadge } from "../../../components/SyncStateBadge";
 import { Touchable } from "../../../components/Touchable";
@@ -16,7 +17,7 @@ import { isStaged } from "../../../domain/items";
 import type { Item } from "../../../domain/records";
 import { useSyncRefreshControl } from "../../../hooks/useSyncRefreshControl";
 import { useFormatters } from "../../../state/contexts";
-import { TOUCH_TARGET } from "../../../theme/tokens";
+import { SPACING, TOUCH_TARGET } from "../../../theme/tokens";
 import { LinkedFeedback } from "../../inbox/LinkedFeedback";
 import { RecoveredEditsNotice } from "../../sync/RecoveredEditsNotice";
 import { ItemPropertyChips, StatusChip } from "../fields/ItemPropertyChips";
@@ -85,6 +86,9 @@ export function ItemContent({
             {isStaged(item) && (
               <Badge label={t("common.staged")} color="accent" />
             )}
+            {item.releaseId !== null && (
+              <ShippedBadge releaseId={item.releaseId} />
+            )}
             <SyncStateBadge syncState={item.syncState} />
           </Row>
         </Column>
@@ -121,5 +125,9 @@ export function ItemContent({
 }
 
 const styles = StyleSheet.create({
-  textTarget: { minHeight: TOUCH_TARGET, justifyContent: "center" },
+  textTarget: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: "center",
+    paddingVertical: SPACING.xs,
+  },
 });
