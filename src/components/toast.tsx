@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
+import { useLayout } from "../hooks/useLayout";
 import { RADII, THEMES } from "../theme/tokens";
 import { ThemeContext, useTheme } from "../theme/useTheme";
 import { Notice } from "./Notice";
@@ -55,12 +56,13 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const { fontScale } = useLayout();
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={bottom + BOTTOM_CLEARANCE}
+      bottomOffset={bottom + BOTTOM_CLEARANCE * fontScale}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { countUnknownDays, type DayValue } from "../../domain/periods";
+import { joinDetails } from "../../i18n/joinDetails";
 import type { DayChartProps } from "./chartTypes";
 import { useValueFormats } from "./useValueFormats";
 
@@ -29,12 +30,12 @@ export function useChartText({
       day.value === null
         ? t("trends.chart.noReport")
         : valueFormat.format(day.value);
-    return [
+    return joinDetails(
       t("trends.chart.dayValue", { date: formatDay(day.date), value }),
       ...markers
         .filter(marker => marker.date === day.date)
         .map(marker => marker.description),
-    ].join(" · ");
+    );
   }
 
   const range = t("trends.chart.range", {

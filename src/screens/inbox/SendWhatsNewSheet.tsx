@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { EditableLocalization } from "../../appStore/whatsNew";
 import { AppText } from "../../components/AppText";
-import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Notice } from "../../components/Notice";
+import { ConfirmFooter } from "../../components/sheets/ConfirmFooter";
 import { Sheet } from "../../components/sheets/Sheet";
 import { SheetRow } from "../../components/sheets/SheetRow";
 import { Skeleton } from "../../components/Skeleton";
@@ -67,20 +67,12 @@ function ConfirmationSheet({
       title={t("inbox.whatsNew.confirm.title", { version })}
       onClose={onClose}
       footer={
-        <>
-          <Button
-            grows
-            variant="secondary"
-            label={t("common.cancel")}
-            onPress={onClose}
-          />
-          <Button
-            grows
-            label={t("inbox.whatsNew.confirm.action")}
-            isLoading={send.isRunning}
-            onPress={send.run}
-          />
-        </>
+        <ConfirmFooter
+          confirmLabel={t("inbox.whatsNew.confirm.action")}
+          isLoading={send.isRunning}
+          onConfirm={send.run}
+          onCancel={onClose}
+        />
       }>
       {compareVersions(version, releaseVersion) !== 0 && (
         <Notice
