@@ -2,8 +2,7 @@ import { defineConfig } from "@playwright/test";
 import { execFileSync } from "node:child_process";
 import { API_PORT, PREVIEW_PORT } from "./e2e/support/ports";
 
-const VITE_OPTIONS =
-  "--config dev/preview/vite.config.mts --mode development --logLevel warn";
+const VITE_OPTIONS = "--config dev/preview/vite.config.mts --mode development";
 
 export default defineConfig({
   reporter: "list",

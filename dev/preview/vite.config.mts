@@ -1,6 +1,6 @@
 import { transformAsync } from "@babel/core";
 import { resolve } from "node:path";
-import { defineConfig, type Plugin } from "vite";
+import { createLogger, defineConfig, type Logger, type Plugin } from "vite";
 
 const PROJECT_DIRECTORY = resolve(import.meta.dirname, "../..");
 const API_URL = process.env.API_URL ?? "http://127.0.0.1:8000";
@@ -47,7 +47,20 @@ const workletsPlugin: Plugin = {
   },
 };
 
+/** A device that goes offline or closes resets its proxied socket, which is no failure. */
+function createPreviewLogger(): Logger {
+  const logger = createLogger("warn");
+  const logError = logger.error;
+  logger.error = (message, options) => {
+    if (!/ws proxy.*ECONNRESET/s.test(message)) {
+      logError(message, options);
+    }
+  };
+  return logger;
+}
+
 export default defineConfig(({ mode }) => ({
+  customLogger: createPreviewLogger(),
   root: import.meta.dirname,
   cacheDir: resolve(PROJECT_DIRECTORY, ".cache/vite"),
   plugins: [workletsPlugin],
