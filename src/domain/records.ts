@@ -56,7 +56,6 @@ export type Attachment = StoredRecord<"attachment">;
 export type TriageEntry = StoredRecord<"triageEntry">;
 export type Review = StoredRecord<"review">;
 export type BetaFeedback = StoredRecord<"betaFeedback">;
-export type SalesReport = StoredRecord<"salesReport">;
 export type AnalyticsDay = StoredRecord<"analyticsDay">;
 export type PerfMetric = StoredRecord<"perfMetric">;
 export type VersionState = StoredRecord<"versionState">;
